@@ -1,0 +1,55 @@
+import type { ActivityFormValues } from '@/lib/activity/schema';
+import { findById, removeById, upsertBy } from '@/lib/arrays';
+import { toCalendarDate } from '@/lib/dates/calendarDate';
+import { getDraftKey, removeDraft } from '@/lib/draft/drafts';
+import { removeUnstartedItems, updatePlanOnDate } from '@/lib/plan/planItems';
+
+import { createDomainStore, type DomainStore, type StoreDependencies } from './domainStore';
+
+type Actions = {
+  /** Creates or updates the custom activity `id`. */
+  saveActivity: (id: string, values: ActivityFormValues) => Promise<void>;
+  /** Also removes the activity's unstarted items from today's plan. */
+  deleteActivity: (id: string) => Promise<void>;
+  setActivityHidden: (id: string, isHidden: boolean) => Promise<void>;
+};
+
+export type ActivityStore = DomainStore<'activities', Actions>;
+
+export function createActivityStore({
+  database,
+  services,
+  analytics,
+}: StoreDependencies): ActivityStore {
+  const actions: Actions = {
+    saveActivity: async (id, values) => {
+      const updatedAt = services.clock.getNow().toISOString();
+      await database.update(({ activities }) => {
+        const createdAt = findById(activities, id)?.createdAt ?? updatedAt;
+        const activity = { id, ...values, isStarter: false, createdAt, updatedAt };
+        return { activities: upsertBy(activities, activity, 'id') };
+      });
+      analytics.track('save_activity');
+    },
+
+    deleteActivity: async (id) => {
+      const today = toCalendarDate(services.clock.getNow());
+      await database.update(({ activities, plans, drafts }) => ({
+        activities: removeById(activities, id),
+        plans: updatePlanOnDate(plans, today, (plan) => removeUnstartedItems(plan, id)),
+        drafts: removeDraft(drafts, getDraftKey('activity', id)),
+      }));
+      analytics.track('delete_record');
+    },
+
+    setActivityHidden: (id, isHidden) =>
+      database.update(({ settings }) => {
+        const otherIds = settings.hiddenActivityIds.filter((hiddenId) => hiddenId !== id);
+        return {
+          settings: { ...settings, hiddenActivityIds: isHidden ? [...otherIds, id] : otherIds },
+        };
+      }),
+  };
+
+  return createDomainStore(database, ['activities'], actions);
+}

@@ -1,0 +1,79 @@
+import { findByDate, removeById, upsertBy } from '@/lib/arrays';
+import { toCalendarDate, type CalendarDate } from '@/lib/dates/calendarDate';
+import { getDraftKey, removeDraft } from '@/lib/draft/drafts';
+import type { AppointmentQuestion, MonitorBaseline, MonitorEntry } from '@/lib/monitor/schema';
+
+import { createDomainStore, type DomainStore, type StoreDependencies } from './domainStore';
+
+type Actions = {
+  saveBaseline: (values: Pick<MonitorBaseline, 'ratings' | 'notes'>) => Promise<void>;
+  /** Creates or updates the one entry of `date`. */
+  saveEntry: (date: CalendarDate, values: Pick<MonitorEntry, 'ratings' | 'notes'>) => Promise<void>;
+  deleteEntry: (date: CalendarDate) => Promise<void>;
+  setTreatmentDay: (date: CalendarDate, isTreatmentDay: boolean) => Promise<void>;
+  saveQuestion: (question: AppointmentQuestion) => Promise<void>;
+  deleteQuestion: (id: string) => Promise<void>;
+};
+
+export type MonitorStore = DomainStore<
+  'baseline' | 'monitorEntries' | 'treatmentDates' | 'questions',
+  Actions
+>;
+
+export function createMonitorStore({
+  database,
+  services,
+  analytics,
+}: StoreDependencies): MonitorStore {
+  const { clock, createId } = services;
+
+  const actions: Actions = {
+    saveBaseline: async ({ ratings, notes }) => {
+      const now = clock.getNow();
+      const timestamp = now.toISOString();
+      const date = toCalendarDate(now);
+      await database.update(({ baseline }) => {
+        const metadata = baseline
+          ? { ...baseline, updatedAt: timestamp, updatedDate: date }
+          : { id: createId(), createdAt: timestamp, date, updatedAt: null, updatedDate: null };
+        return { baseline: { ...metadata, ratings, notes } };
+      });
+      analytics.track('save_baseline');
+    },
+
+    saveEntry: async (date, { ratings, notes }) => {
+      await database.update(({ monitorEntries }) => {
+        const id = findByDate(monitorEntries, date)?.id ?? createId();
+        const entry = { id, date, ratings, notes, updatedAt: clock.getNow().toISOString() };
+        return { monitorEntries: upsertBy(monitorEntries, entry, 'date') };
+      });
+      analytics.track('save_monitor_entry');
+    },
+
+    deleteEntry: async (date) => {
+      await database.update(({ monitorEntries, drafts }) => ({
+        monitorEntries: monitorEntries.filter((entry) => entry.date !== date),
+        drafts: removeDraft(drafts, getDraftKey('monitorEntry', date)),
+      }));
+      analytics.track('delete_record');
+    },
+
+    setTreatmentDay: (date, isTreatmentDay) =>
+      database.update(({ treatmentDates }) => {
+        const otherDates = treatmentDates.filter((treatmentDate) => treatmentDate !== date);
+        return { treatmentDates: isTreatmentDay ? [...otherDates, date].sort() : otherDates };
+      }),
+
+    saveQuestion: (question) =>
+      database.update(({ questions }) => ({ questions: upsertBy(questions, question, 'id') })),
+
+    deleteQuestion: (id) =>
+      database.update(({ questions }) => ({ questions: removeById(questions, id) })),
+  };
+
+  return createDomainStore(
+    database,
+    ['baseline', 'monitorEntries', 'treatmentDates', 'questions'],
+    actions,
+  );
+}
