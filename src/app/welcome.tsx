@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import { Landscape } from '@/components/artwork/Landscape';
+import { useSaveAttempt } from '@/components/hooks/useSaveAttempt';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { SafetyPoints } from '@/components/safety/SafetyPoints';
+import { StorageNotice } from '@/components/storage/StorageNotice';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { IllustratedCard } from '@/components/ui/IllustratedCard';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
+import { useAppSettingsStore } from '@/store/hooks';
+
+export default function WelcomeRoute(): ReactNode {
+  const acknowledgeSafety = useAppSettingsStore((state) => state.acknowledgeSafety);
+  const attemptSave = useSaveAttempt();
+
+  return (
+    <ScreenLayout
+      eventName={null}
+      footer={<ActionButton label="I understand" onPress={() => attemptSave(acknowledgeSafety)} />}
+    >
+      <StorageNotice />
+      <IllustratedCard
+        artwork={<Landscape period="morning" />}
+        title="Andante"
+        titleVariant="display"
+        description="Your day, at your pace"
+      />
+      <SurfaceCard>
+        <AppText variant="heading" role="heading">
+          Before you begin
+        </AppText>
+        <SafetyPoints />
+      </SurfaceCard>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
+
+type Props = { onDiscard: () => void };
+
+export function DraftNotice({ onDiscard }: Props): ReactNode {
+  return (
+    <SurfaceCard background="primaryContainer" isFullBleed>
+      <ListRow
+        title="Your draft was kept"
+        subtitle="It isn't saved yet"
+        trailing={
+          <ActionButton
+            label="Discard"
+            accessibilityLabel="Discard draft"
+            variant="outlined"
+            isCompact
+            onPress={onDiscard}
+          />
+        }
+      />
+    </SurfaceCard>
+  );
+}

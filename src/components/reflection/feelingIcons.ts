@@ -1,0 +1,6 @@
+export const FEELING_ICONS = {
+  calm: 'sunny',
+  okay: 'partly-sunny',
+  tiring: 'cloud',
+  hard: 'rainy',
+} as const;

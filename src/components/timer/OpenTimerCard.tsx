@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
+import { getActivityTitle } from '@/lib/activity/labels';
+import { useActivity, useTimerStore } from '@/store/hooks';
+
+/** The way back to a running or paused timer. Renders nothing without one. */
+export function OpenTimerCard(): ReactNode {
+  const timer = useTimerStore((state) => state.timer);
+  const activity = useActivity(timer?.activityId);
+
+  if (!timer) {
+    return null;
+  }
+  return (
+    <SurfaceCard background="primaryContainer" isFullBleed>
+      <ListRow
+        title={timer.runningSince === null ? 'Timer paused' : 'Timer running'}
+        subtitle={getActivityTitle(activity)}
+        trailing={
+          <ActionButton label="Back to timer" isCompact onPress={() => router.navigate('/timer')} />
+        }
+      />
+    </SurfaceCard>
+  );
+}

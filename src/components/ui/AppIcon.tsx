@@ -1,0 +1,19 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+
+import { useDisplay } from '@/components/theme/DisplayProvider';
+import type { ColorName } from '@/constants/colors';
+
+export type AppIconName = keyof typeof Ionicons.glyphMap;
+
+type Props = { name: AppIconName; size?: number; color?: ColorName };
+
+export function isAppIconName(name: string): name is AppIconName {
+  return name in Ionicons.glyphMap;
+}
+
+/** Decorative: the adjacent text or the parent control carries the accessible name. */
+export function AppIcon({ name, size = 22, color = 'textPrimary' }: Props): ReactNode {
+  const { colors } = useDisplay();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { selectionAsync } from 'expo-haptics';
+import { Linking } from 'react-native';
+
+import { DeviceDatePicker } from '@/components/device/DeviceDatePicker';
+import { deviceAccessibility } from '@/lib/device/accessibility';
+import { createHttpAnalyticsTransport } from '@/lib/device/analyticsTransport';
+import { deviceFilePicker } from '@/lib/device/filePicker';
+import { deviceLifecycle } from '@/lib/device/lifecycle';
+import { devicePrinter } from '@/lib/device/printer';
+import { deviceSharing } from '@/lib/device/sharing';
+import { createDeviceSystemUi } from '@/lib/device/systemUi';
+import type { Services } from '@/lib/services';
+
+export function createDeviceServices(): Services {
+  return {
+    appVersion: Constants.expoConfig?.version ?? '',
+    storage: AsyncStorage,
+    clock: { getNow: () => new Date() },
+    createId: randomUUID,
+    lifecycle: deviceLifecycle,
+    analytics: createHttpAnalyticsTransport(process.env.EXPO_PUBLIC_ANALYTICS_URL),
+    sharing: deviceSharing,
+    filePicker: deviceFilePicker,
+    printer: devicePrinter,
+    DatePicker: DeviceDatePicker,
+    dialer: { dialNumber: (dialString) => Linking.openURL(`tel:${dialString}`) },
+    haptics: { playSelection: () => selectionAsync().catch(() => {}) },
+    accessibility: deviceAccessibility,
+    systemUi: createDeviceSystemUi(),
+  };
+}

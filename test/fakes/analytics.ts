@@ -1,0 +1,4 @@
+export function createFakeAnalytics() {
+  const events = [];
+  return { events, sendEvent: (event) => events.push(event) };
+}

@@ -1,0 +1,47 @@
+import { act, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
+
+import { AppProviders } from '@/components/shell/AppProviders';
+
+import { TODAY } from './builders';
+import { createFakeServices } from './fakes/services';
+import { copyStorage } from './fakes/storage';
+import { createSeededStorage, loadStoredCollections } from './storedCollections';
+
+/**
+ * Launches the real routes on fake services and waits for loading to end.
+ * `now` is a local time. `storage` replaces the storage seeded from `collections`.
+ */
+export async function renderApp({
+  initialUrl = '/',
+  collections,
+  storage,
+  now = `${TODAY}T09:41`,
+  fontScale = 1,
+  serviceOverrides,
+} = {}) {
+  jest.useFakeTimers({ now: new Date(now) });
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
+  const services = createFakeServices({
+    storage: storage ?? (await createSeededStorage(collections)),
+    ...serviceOverrides,
+  });
+
+  renderRouter('./src/app', {
+    initialUrl,
+    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+  });
+  await act(() => jest.advanceTimersByTimeAsync(0));
+
+  return {
+    services,
+    loadStored: () => loadStoredCollections(services.storage),
+    /** Simulates process death: nothing that unmounting writes reaches the next launch. */
+    restartApp: (options = {}) => {
+      const survivingStorage = copyStorage(services.storage);
+      screen.unmount();
+      return renderApp({ storage: survivingStorage, now: Date.now(), ...options });
+    },
+  };
+}

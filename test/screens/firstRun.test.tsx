@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createFakeStorage } from '../fakes/storage';
+import { renderApp } from '../renderApp';
+import { openLink, pressButton, pressControl, toggleCheckbox } from '../userActions';
+
+function renderFreshInstall(initialUrl) {
+  return renderApp({ initialUrl, storage: createFakeStorage() });
+}
+
+describe('safety introduction', () => {
+  it.each(['/', '/setup', '/plan', '/timer', '/settings', '/monitor/entry', '/no-such-route'])(
+    'is shown on a launch from the link %s',
+    async (url) => {
+      await renderFreshInstall(url);
+
+      expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
+    },
+  );
+
+  it('stays on screen when a link arrives', async () => {
+    await renderFreshInstall();
+
+    await openLink('/check-in');
+
+    expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
+  });
+
+  it('has no screen behind it for Back to reach', async () => {
+    await renderFreshInstall('/plan');
+
+    expect(router.canGoBack()).toBe(false);
+  });
+
+  it('is followed by setup after a restart', async () => {
+    const { restartApp } = await renderFreshInstall();
+    await pressButton('I understand');
+
+    await restartApp();
+
+    expect(screen.getByText('Make it yours')).toBeOnTheScreen();
+  });
+});
+
+describe('setup', () => {
+  it('stores the chosen preferences', async () => {
+    const { loadStored } = await renderFreshInstall();
+    await pressButton('I understand');
+
+    await toggleCheckbox('Joy');
+    await pressButton('Shorter');
+    await pressButton('Save and continue');
+
+    expect((await loadStored()).settings).toMatchObject({
+      preferredCategories: ['joy'],
+      maxMinutes: 15,
+      setupDeferred: false,
+    });
+  });
+
+  it('keeps an analytics opt-out when it is skipped', async () => {
+    const { services } = await renderFreshInstall();
+    await pressButton('I understand');
+
+    await pressControl('switch', 'Share anonymous app use');
+    await pressButton('Skip for now');
+    await pressButton('Check in');
+
+    expect(services.analytics.events).toEqual([]);
+  });
+});
