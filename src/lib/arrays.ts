@@ -34,3 +34,12 @@ export function findById<Item extends { id: string }>(
 ): Item | undefined {
   return records.find((record) => record.id === id);
 }
+
+/** Splits `values` into the fewest groups of at most `maxSize`, of nearly equal size. */
+export function splitEvenly<Value>(values: Value[], maxSize: number): Value[][] {
+  const groupCount = Math.ceil(values.length / maxSize);
+  const getBoundary = (index: number): number => Math.ceil((index * values.length) / groupCount);
+  return Array.from({ length: groupCount }, (_, index) =>
+    values.slice(getBoundary(index), getBoundary(index + 1)),
+  );
+}

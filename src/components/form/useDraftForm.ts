@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
+  type FieldErrors,
   type FieldValues,
   type Resolver,
   type UseFormReturn,
@@ -22,13 +23,16 @@ type Options<Values extends FieldValues> = {
   initialValues: DefaultValues<Values>;
   saveRecord: (values: Values) => Promise<void>;
   savedMessage: string;
+  closesOnSave?: boolean;
+  /** Returns a message for errors that no single field explains. */
+  describeErrors?: (errors: FieldErrors<Values>) => string | undefined;
 };
 
 export type DraftForm<Values extends FieldValues> = {
   form: UseFormReturn<Values>;
   isDraftRestored: boolean;
   discardDraft: () => void;
-  /** Validates, saves the record, deletes the draft and closes the screen. */
+  /** Validates, saves the record and deletes the draft. */
   submitForm: () => Promise<void>;
 };
 
@@ -42,12 +46,15 @@ export function useDraftForm<Values extends FieldValues>({
   initialValues,
   saveRecord,
   savedMessage,
+  closesOnSave = true,
+  describeErrors,
 }: Options<Values>): DraftForm<Values> {
   const { lifecycle } = useServices();
   const findDraft = useDraftStore((state) => state.findDraft);
   const saveDraft = useDraftStore((state) => state.saveDraft);
   const deleteDraft = useDraftStore((state) => state.deleteDraft);
   const showMessage = useSnackbarStore((state) => state.showMessage);
+  const dismissPersistentMessage = useSnackbarStore((state) => state.dismissPersistentMessage);
   const attemptSave = useSaveAttempt();
   const closeScreen = useCloseScreen();
 
@@ -73,7 +80,11 @@ export function useDraftForm<Values extends FieldValues>({
   useEffect(() => {
     const unsubscribeFromForm = subscribe({
       formState: { values: true },
-      callback: ({ values }) => scheduleDraftWrite(structuredClone(values)),
+      callback: ({ values }) => {
+        // An earlier Undo would now overwrite this input.
+        dismissPersistentMessage();
+        scheduleDraftWrite(structuredClone(values));
+      },
     });
     const unsubscribeFromLifecycle = lifecycle.subscribe(() => scheduleDraftWrite.flush());
     return () => {
@@ -81,7 +92,7 @@ export function useDraftForm<Values extends FieldValues>({
       unsubscribeFromLifecycle();
       scheduleDraftWrite.flush();
     };
-  }, [subscribe, lifecycle, scheduleDraftWrite]);
+  }, [subscribe, lifecycle, scheduleDraftWrite, dismissPersistentMessage]);
 
   function discardDraft(): void {
     const discardedValues = structuredClone(form.getValues());
@@ -100,7 +111,16 @@ export function useDraftForm<Values extends FieldValues>({
       scheduleDraftWrite.cancel();
       await writeDraft(initialValues);
       showMessage({ text: savedMessage });
-      closeScreen();
+      if (closesOnSave) {
+        closeScreen();
+      }
+    }
+  }
+
+  function reportErrors(errors: FieldErrors<Values>): void {
+    const text = describeErrors?.(errors);
+    if (text) {
+      showMessage({ text, isError: true });
     }
   }
 
@@ -108,6 +128,6 @@ export function useDraftForm<Values extends FieldValues>({
     form,
     isDraftRestored: restoredValues !== undefined,
     discardDraft,
-    submitForm: form.handleSubmit(saveAndClose),
+    submitForm: form.handleSubmit(saveAndClose, reportErrors),
   };
 }

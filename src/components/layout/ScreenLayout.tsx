@@ -1,40 +1,28 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { SPACING } from '@/constants/layout';
 
 import { ContentColumn } from './ContentColumn';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { useFooterPlacement } from './useFooterPlacement';
 
 type Props = ScreenFrameProps & {
   /** Changing it remounts the content, scrolled to the top. */
   scrollKey?: string;
 };
 
-/** A scrolling screen. `footer` is pinned unless it would take over a third of the height. */
 export function ScreenLayout({ footer, scrollKey, children, ...frameProps }: Props): ReactNode {
-  const { height: windowHeight } = useWindowDimensions();
-  const [isFooterPinned, setIsFooterPinned] = useState(true);
-
-  // Never pins again, so a measurement that varies by a pixel cannot cause a layout loop.
-  function handleFooterLayout(event: LayoutChangeEvent): void {
-    if (event.nativeEvent.layout.height > windowHeight / 3) {
-      setIsFooterPinned(false);
-    }
-  }
-
-  const footerElement = footer && (
-    <ContentColumn onLayout={handleFooterLayout} style={styles.footer}>
-      {footer}
-    </ContentColumn>
-  );
+  const { pinnedFooter, scrollingFooter } = useFooterPlacement(footer);
 
   return (
-    <ScreenFrame {...frameProps} footer={isFooterPinned && footerElement}>
+    <ScreenFrame {...frameProps} footer={pinnedFooter}>
       <FormScrollView key={scrollKey}>
-        <ContentColumn style={styles.content}>{children}</ContentColumn>
-        {!isFooterPinned && footerElement}
+        <ContentColumn style={styles.content}>
+          {children}
+          {scrollingFooter}
+        </ContentColumn>
       </FormScrollView>
     </ScreenFrame>
   );
@@ -42,5 +30,4 @@ export function ScreenLayout({ footer, scrollKey, children, ...frameProps }: Pro
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingVertical: SPACING.sm },
-  footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
 });

@@ -5,9 +5,9 @@ import type { CalendarDate } from './calendarDate';
 import type { CalendarRange } from './dateRange';
 
 /** Dates in the year of this date are formatted without their year. Null always shows the year. */
-type ReferenceDate = CalendarDate | null;
+export type ReferenceDate = CalendarDate | null;
 
-function isInReferenceYear(date: CalendarDate, today: ReferenceDate): boolean {
+export function isInReferenceYear(date: CalendarDate, today: ReferenceDate): boolean {
   return date.slice(0, 4) === today?.slice(0, 4);
 }
 
@@ -37,4 +37,18 @@ export function formatCalendarRange({ start, end }: CalendarRange, today: Refere
 /** Returns the local time of an ISO `timestamp` as "09:41". */
 export function formatClockTime(timestamp: string): string {
   return format(parseISO(timestamp), 'HH:mm');
+}
+
+export function formatDayOfMonth(date: CalendarDate): string {
+  return String(Number(date.slice(8)));
+}
+
+/** Returns "Tu". */
+export function formatWeekdayInitials(date: CalendarDate): string {
+  return format(parseISO(date), 'EEEEEE');
+}
+
+/** Returns "Mar". */
+export function formatShortMonth(date: CalendarDate): string {
+  return format(parseISO(date), 'MMM');
 }

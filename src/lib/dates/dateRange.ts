@@ -12,8 +12,10 @@ export function getTrailingRange(end: CalendarDate, dayCount: number): CalendarR
   return { start: addCalendarDays(end, 1 - dayCount), end };
 }
 
-export function countDaysInRange({ start, end }: CalendarRange): number {
-  return differenceInCalendarDays(parseISO(end), parseISO(start)) + 1;
+/** Returns the seven days that contain `date`, counting whole weeks back from `today`. */
+export function getTrailingWeekOf(date: CalendarDate, today: CalendarDate): CalendarRange {
+  const weeksAgo = Math.trunc(differenceInCalendarDays(parseISO(today), parseISO(date)) / 7);
+  return getTrailingRange(addCalendarDays(today, -7 * weeksAgo), 7);
 }
 
 export function listDatesInRange({ start, end }: CalendarRange): CalendarDate[] {
@@ -22,4 +24,18 @@ export function listDatesInRange({ start, end }: CalendarRange): CalendarDate[] 
 
 export function isDateInRange(date: CalendarDate, { start, end }: CalendarRange): boolean {
   return date >= start && date <= end;
+}
+
+/** Merges consecutive `dates`, which must be ascending, into ranges. */
+export function mergeConsecutiveDates(dates: CalendarDate[]): CalendarRange[] {
+  const ranges: CalendarRange[] = [];
+  for (const date of dates) {
+    const lastRange = ranges.at(-1);
+    if (lastRange && addCalendarDays(lastRange.end, 1) === date) {
+      lastRange.end = date;
+    } else {
+      ranges.push({ start: date, end: date });
+    }
+  }
+  return ranges;
 }

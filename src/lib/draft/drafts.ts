@@ -1,6 +1,7 @@
 import type { FormDraft } from './schema';
 
-type FormName = 'activity' | 'baseline' | 'monitorEntry' | 'reflection';
+type FormName =
+  'activity' | 'baseline' | 'careContact' | 'monitorEntry' | 'question' | 'reflection';
 
 /** `recordKey` is the id or date of the record that the form edits. */
 export function getDraftKey(formName: FormName, recordKey = ''): string {

@@ -28,7 +28,7 @@ const FUNCTION_SCALE = [
   "Couldn't manage",
 ] as const;
 
-export const RATING_LABELS: Record<ItemKey, Record<Rating, string>> = {
+const RATING_LABELS: Record<ItemKey, Record<Rating, string>> = {
   fatigue: ['None', 'A bit tired', 'Tired', 'Worn out', 'Completely drained'],
   nausea: ['None', 'A bit queasy', 'Queasy', 'Very queasy', 'Overwhelming'],
   pain: ['None', 'Slight', 'Hard to ignore', 'Strong', 'Overwhelming'],
@@ -48,3 +48,7 @@ export const RATING_LABELS: Record<ItemKey, Record<Rating, string>> = {
   walking: FUNCTION_SCALE,
   concentration: FUNCTION_SCALE,
 };
+
+export function getRatingLabel(itemKey: ItemKey, rating: Rating | null): string {
+  return rating === null ? 'Not rated' : RATING_LABELS[itemKey][rating];
+}

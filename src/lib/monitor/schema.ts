@@ -1,12 +1,12 @@
 import { number, object, type InferType } from 'yup';
 
-import { mapItemKeys, RATINGS, type Rating } from './items';
+import { listRatedItemKeys, mapItemKeys, RATINGS, type Rating } from './items';
 import { calendarDateField, createTextField, idField, timestampField } from '../schema/fields';
 
 export const MAX_NOTES_LENGTH = 1000;
 export const MAX_QUESTION_LENGTH = 300;
 
-const ratingField = number<Rating>().oneOf(RATINGS).required('Choose a rating');
+const ratingField = number<Rating>().oneOf(RATINGS).required('Needs a rating');
 
 export const baselineSchema = object({
   id: idField,
@@ -29,11 +29,34 @@ export const monitorEntrySchema = object({
   updatedAt: timestampField,
 });
 
+export const baselineFormSchema = baselineSchema.pick(['ratings', 'notes']);
+
+export const entryFormSchema = monitorEntrySchema
+  .pick(['ratings', 'notes'])
+  .test(
+    'hasContent',
+    ({ ratings, notes }, { createError }) =>
+      listRatedItemKeys(ratings).length > 0 ||
+      notes.trim() !== '' ||
+      createError({ path: 'ratings' }),
+  );
+
 export const questionSchema = object({
   id: idField,
   text: createTextField(MAX_QUESTION_LENGTH).matches(/\S/, 'Write your question first'),
 });
 
+export const questionFormSchema = questionSchema.pick(['text']);
+
+export type RatingFormValues = InferType<typeof entryFormSchema>;
 export type MonitorBaseline = InferType<typeof baselineSchema>;
 export type MonitorEntry = InferType<typeof monitorEntrySchema>;
 export type AppointmentQuestion = InferType<typeof questionSchema>;
+
+/** Without a `record`, every rating is unselected. */
+export function getRatingFormValues(record: RatingFormValues | null | undefined): RatingFormValues {
+  return {
+    ratings: mapItemKeys((itemKey) => record?.ratings[itemKey] ?? null),
+    notes: record?.notes ?? '',
+  };
+}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { TodayMonitorCard } from '@/components/monitor/TodayMonitorCard';
 import { TodayPlanCard } from '@/components/plan/TodayPlanCard';
 import { SafetyButton } from '@/components/safety/SafetyButton';
 import { StorageNotice } from '@/components/storage/StorageNotice';
@@ -30,6 +31,7 @@ export default function TodayRoute(): ReactNode {
       <StorageNotice />
       <OpenTimerCard />
       <TodayPlanCard />
+      <TodayMonitorCard />
       {!plan && (
         <JoinedRows>
           <LinkRow

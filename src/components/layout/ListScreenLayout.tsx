@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+
+import { useColumnStyle } from './ContentColumn';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { useFooterPlacement } from './useFooterPlacement';
+
+type Props<Item> = ScreenFrameProps &
+  Required<Pick<FlatListProps<Item>, 'data' | 'renderItem' | 'keyExtractor'>> & {
+    /** About how many items fill the screen. */
+    batchSize: number;
+  };
+
+/** Viewports of content kept mounted, including the visible one. */
+const WINDOW_SIZE = 5;
+
+/** A screen with `children` above a virtualized list. */
+export function ListScreenLayout<Item>({
+  eventName,
+  header,
+  footer,
+  batchSize,
+  children,
+  ...listProps
+}: Props<Item>): ReactNode {
+  const columnStyle = useColumnStyle();
+  const { pinnedFooter, scrollingFooter } = useFooterPlacement(footer);
+
+  return (
+    <ScreenFrame eventName={eventName} header={header} footer={pinnedFooter}>
+      <FlatList
+        {...listProps}
+        initialNumToRender={batchSize}
+        maxToRenderPerBatch={batchSize}
+        windowSize={WINDOW_SIZE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[columnStyle, styles.content]}
+        ListHeaderComponent={
+          <View style={styles.listHeader}>
+            {children}
+            {scrollingFooter}
+          </View>
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: SPACING.sm },
+  listHeader: { gap: SPACING.sm },
+});

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { DraftNotice } from '@/components/form/DraftNotice';
+import { useDraftForm } from '@/components/form/useDraftForm';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { findByDate } from '@/lib/arrays';
+import type { CalendarDate } from '@/lib/dates/calendarDate';
+import { getDraftKey } from '@/lib/draft/drafts';
+import { entryFormSchema, getRatingFormValues, type RatingFormValues } from '@/lib/monitor/schema';
+import { useMonitorStore } from '@/store/hooks';
+
+import { CopyLastEntryButton, FillWithNoneButton } from './QuickFillButtons';
+import { RatingFormFields } from './RatingFormFields';
+
+type Props = {
+  /** Constant while mounted, so answers cannot move to another day. */
+  date: CalendarDate;
+  header: ReactNode;
+  dateSelector: ReactNode;
+};
+
+export function EntryForm({ date, header, dateSelector }: Props): ReactNode {
+  const entry = useMonitorStore((state) => findByDate(state.monitorEntries, date));
+  const saveEntry = useMonitorStore((state) => state.saveEntry);
+  const { form, isDraftRestored, discardDraft, submitForm } = useDraftForm<RatingFormValues>({
+    draftKey: getDraftKey('monitorEntry', date),
+    schema: entryFormSchema,
+    initialValues: getRatingFormValues(entry),
+    saveRecord: (values) => saveEntry(date, values),
+    savedMessage: 'Entry saved',
+    describeErrors: (errors) => errors.ratings && 'Add one rating or a note, then save.',
+  });
+
+  return (
+    <ScreenLayout
+      eventName="screen_monitor_entry"
+      header={header}
+      footer={
+        <View>
+          <FillWithNoneButton form={form} />
+          <ActionButton label="Save entry" onPress={submitForm} />
+        </View>
+      }
+    >
+      {dateSelector}
+      {isDraftRestored && <DraftNotice onDiscard={discardDraft} />}
+      <CopyLastEntryButton form={form} date={date} />
+      <RatingFormFields
+        control={form.control}
+        prompt="Think of the hardest part of the day. Leave out any you like."
+      />
+    </ScreenLayout>
+  );
+}

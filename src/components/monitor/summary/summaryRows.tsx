@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDisplay } from '@/components/theme/DisplayProvider';
+import { AppText } from '@/components/ui/AppText';
+import { JoinedListItem } from '@/components/ui/JoinedListItem';
+import { SPACING } from '@/constants/layout';
+import { ITEM_GROUPS } from '@/lib/monitor/labels';
+import { SUMMARY_DISCLAIMER, type AppointmentSummary } from '@/lib/monitor/summary';
+
+import { SummaryItemSection } from './SummaryItemSection';
+import { SummaryOverview } from './SummaryOverview';
+
+type Props = { heading?: string | false; isFirst?: boolean; isLast?: boolean; children: ReactNode };
+
+function SummaryRow({ heading, isFirst = false, isLast = false, children }: Props): ReactNode {
+  const { isLargeText } = useDisplay();
+
+  return (
+    <JoinedListItem isFirst={isFirst} isLast={isLast}>
+      <View style={[styles.row, isLargeText && styles.narrowPadding]}>
+        {heading ? (
+          <AppText variant="heading" role="heading">
+            {heading}
+          </AppText>
+        ) : null}
+        {children}
+      </View>
+    </JoinedListItem>
+  );
+}
+
+/** Returns the document as keyed rows for a virtualized list, because it can hold years of notes. */
+export function renderSummaryRows(summary: AppointmentSummary): ReactElement[] {
+  return [
+    <SummaryRow key="overview" isFirst>
+      <SummaryOverview summary={summary} />
+    </SummaryRow>,
+    ...ITEM_GROUPS.flatMap(({ title, itemKeys }) =>
+      itemKeys.map((itemKey, index) => (
+        <SummaryRow key={itemKey} heading={index === 0 && title}>
+          <SummaryItemSection summary={summary} itemKey={itemKey} />
+        </SummaryRow>
+      )),
+    ),
+    ...summary.questions.map((text, index) => (
+      <SummaryRow key={`question ${index}`} heading={index === 0 && 'Questions for my appointment'}>
+        <AppText>{text}</AppText>
+      </SummaryRow>
+    )),
+    ...summary.notes.map(({ label, text }, index) => (
+      <SummaryRow key={`note ${label}`} heading={index === 0 && 'Notes'}>
+        <View>
+          <AppText variant="secondaryBold" color="textSecondary">
+            {label}
+          </AppText>
+          <AppText>{text}</AppText>
+        </View>
+      </SummaryRow>
+    )),
+    <SummaryRow key="disclaimer" isLast>
+      <AppText variant="caption" color="textSecondary">
+        {SUMMARY_DISCLAIMER}
+      </AppText>
+    </SummaryRow>,
+  ];
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  narrowPadding: { paddingHorizontal: SPACING.sm },
+});
