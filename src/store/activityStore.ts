@@ -7,7 +7,7 @@ import { removeUnstartedItems, updatePlanOnDate } from '@/lib/plan/planItems';
 import { createDomainStore, type DomainStore, type StoreDependencies } from './domainStore';
 
 type Actions = {
-  /** Creates or updates the custom activity `id`. */
+  /** Creates or updates the custom activity `id`, dropping blank steps. */
   saveActivity: (id: string, values: ActivityFormValues) => Promise<void>;
   /** Also removes the activity's unstarted items from today's plan. */
   deleteActivity: (id: string) => Promise<void>;
@@ -26,7 +26,9 @@ export function createActivityStore({
       const updatedAt = services.clock.getNow().toISOString();
       await database.update(({ activities }) => {
         const createdAt = findById(activities, id)?.createdAt ?? updatedAt;
-        const activity = { id, ...values, isStarter: false, createdAt, updatedAt };
+        const title = values.title.trim();
+        const steps = values.steps.map((step) => step.trim()).filter((step) => step !== '');
+        const activity = { id, ...values, title, steps, isStarter: false, createdAt, updatedAt };
         return { activities: upsertBy(activities, activity, 'id') };
       });
       analytics.track('save_activity');

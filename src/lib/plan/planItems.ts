@@ -32,7 +32,7 @@ export function setItemState(plan: Plan, itemId: string, state: PlanItemState): 
   };
 }
 
-function findOpenItem(plan: Plan, activityId: string): PlanItem | undefined {
+export function findOpenItem(plan: Plan, activityId: string): PlanItem | undefined {
   return plan.items.find((item) => item.activityId === activityId && isOpenItem(item));
 }
 
