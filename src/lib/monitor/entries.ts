@@ -1,3 +1,5 @@
+import { findByDate } from '../arrays';
+import { calendarDateField } from '../schema/fields';
 import { listRatedItemKeys, mapItemKeys, type ItemRatings } from './items';
 import type { MonitorEntry } from './schema';
 import type { CalendarDate } from '../dates/calendarDate';
@@ -27,4 +29,19 @@ export function findEntryToCopy(
 
 export function fillUnratedWithZero(ratings: ItemRatings): ItemRatings {
   return mapItemKeys((itemKey) => ratings[itemKey] ?? 0);
+}
+
+/**
+ * Returns `requestedDate`, or `today` when it is invalid or in the future. A future date that has
+ * an entry, which travel or a backup can produce, stays editable.
+ */
+export function resolveEntryDate(
+  requestedDate: unknown,
+  entries: MonitorEntry[],
+  today: CalendarDate,
+): CalendarDate {
+  if (!calendarDateField.isValidSync(requestedDate)) {
+    return today;
+  }
+  return requestedDate <= today || findByDate(entries, requestedDate) ? requestedDate : today;
 }

@@ -11,18 +11,16 @@ import { useDisplay } from '@/components/theme/DisplayProvider';
 import { RoundIconButton } from '@/components/ui/RoundIconButton';
 import { formatLongDate } from '@/lib/dates/dateFormat';
 import { getTrailingWeekOf } from '@/lib/dates/dateRange';
-import { calendarDateField } from '@/lib/schema/fields';
+import { resolveEntryDate } from '@/lib/monitor/entries';
 import { useCurrentDate, useMonitorStore } from '@/store/hooks';
 
-/** Opens the entry of the `date` parameter, or today's when it is absent, invalid or in the future. */
 export default function MonitorEntryRoute(): ReactNode {
   const params = useLocalSearchParams();
   const { isLargeText } = useDisplay();
   const today = useCurrentDate();
   const hasBaseline = useMonitorStore((state) => state.baseline !== null);
-  const [date, setDate] = useState(() =>
-    calendarDateField.isValidSync(params.date) && params.date <= today ? params.date : today,
-  );
+  const monitorEntries = useMonitorStore((state) => state.monitorEntries);
+  const [date, setDate] = useState(() => resolveEntryDate(params.date, monitorEntries, today));
   const week = useMonitorPeriod(getTrailingWeekOf(date, today));
   const { openDatePicker, datePickerElement } = useDatePicker({
     title: 'Choose a day',
