@@ -52,7 +52,6 @@ export function buildPlanItem(overrides = {}) {
     activityId: 'mind-watch-sky',
     state: 'suggested',
     replacedById: null,
-    isUserAdded: false,
     ...overrides,
   };
 }

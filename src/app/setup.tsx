@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { ImportBackupRow } from '@/components/backup/ImportBackupRow';
 import { useSaveAttempt } from '@/components/hooks/useSaveAttempt';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { AnalyticsSwitch } from '@/components/settings/AnalyticsSwitch';
@@ -42,6 +43,10 @@ export default function SetupRoute(): ReactNode {
       <PlanPreferenceFields value={preferences} onChange={setPreferences} />
       <JoinedRows>
         <AnalyticsSwitch />
+        <ImportBackupRow
+          title="Restore from a backup"
+          subtitle="If you used Andante on another phone"
+        />
       </JoinedRows>
     </ScreenLayout>
   );

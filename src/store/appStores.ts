@@ -3,6 +3,7 @@ import type { Services } from '@/lib/services';
 import { openCollectionDatabase } from '@/lib/storage/database';
 
 import { createActivityStore, type ActivityStore } from './activityStore';
+import { createBackupStore, type BackupStore } from './backupStore';
 import { createClockStore, type ClockStore } from './clockStore';
 import { createDraftStore, type DraftStore } from './draftStore';
 import { createMonitorStore, type MonitorStore } from './monitorStore';
@@ -17,6 +18,7 @@ export type AppStores = {
   services: Services;
   analytics: Analytics;
   activityStore: ActivityStore;
+  backupStore: BackupStore;
   clockStore: ClockStore;
   draftStore: DraftStore;
   monitorStore: MonitorStore;
@@ -42,6 +44,7 @@ export async function loadAppStores(services: Services): Promise<AppStores> {
     services,
     analytics,
     activityStore: createActivityStore(dependencies),
+    backupStore: createBackupStore(dependencies),
     clockStore: createClockStore(services.clock),
     draftStore: createDraftStore(dependencies),
     monitorStore: createMonitorStore(dependencies),

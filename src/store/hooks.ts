@@ -33,6 +33,7 @@ function createStoreHook<State>(
 
 export const useActivityStore = createStoreHook((stores) => stores.activityStore);
 export const useAppSettingsStore = createStoreHook((stores) => stores.settingsStore);
+export const useBackupStore = createStoreHook((stores) => stores.backupStore);
 export const useClockStore = createStoreHook((stores) => stores.clockStore);
 export const useDraftStore = createStoreHook((stores) => stores.draftStore);
 export const useMonitorStore = createStoreHook((stores) => stores.monitorStore);

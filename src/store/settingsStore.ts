@@ -1,3 +1,4 @@
+import { getDraftKey, removeDraft } from '@/lib/draft/drafts';
 import type { CareContact } from '@/lib/settings/careContact';
 import type { AppearanceSetting, AppSettings, PlanPreferences } from '@/lib/settings/schema';
 
@@ -10,7 +11,8 @@ type Actions = {
   savePlanPreferences: (preferences: PlanPreferences) => Promise<void>;
   setAppearance: (appearance: AppearanceSetting) => Promise<void>;
   setAnalyticsEnabled: (analyticsEnabled: boolean) => Promise<void>;
-  setCareContact: (careContact: CareContact | null) => Promise<void>;
+  saveCareContact: (careContact: CareContact) => Promise<void>;
+  deleteCareContact: () => Promise<void>;
 };
 
 export type AppSettingsStore = DomainStore<'settings' | 'careContact', Actions>;
@@ -42,7 +44,12 @@ export function createSettingsStore({
       analytics.track('change_appearance');
     },
     setAnalyticsEnabled: (analyticsEnabled) => updateSettings({ analyticsEnabled }),
-    setCareContact: (careContact) => database.update(() => ({ careContact })),
+    saveCareContact: (careContact) => database.update(() => ({ careContact })),
+    deleteCareContact: () =>
+      database.update(({ drafts }) => ({
+        careContact: null,
+        drafts: removeDraft(drafts, getDraftKey('careContact')),
+      })),
   };
 
   return createDomainStore(database, ['settings', 'careContact'], actions);

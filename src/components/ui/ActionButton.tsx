@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { usePendingAction } from '@/components/hooks/usePendingAction';
@@ -9,6 +9,7 @@ import { RADII, SPACING, TARGET_SIZE } from '@/constants/layout';
 
 import { AppIcon, type AppIconName } from './AppIcon';
 import { AppText } from './AppText';
+import { BusyIndicator } from './BusyIndicator';
 import { Touchable } from './Touchable';
 
 type Props = {
@@ -51,18 +52,14 @@ export function ActionButton({
   isDisabled,
   style,
 }: Props): ReactNode {
-  const { colors, isLargeText, isMotionReduced } = useDisplay();
+  const { colors, isLargeText } = useDisplay();
   const { isPending, runAction } = usePendingAction();
   const [isSlow] = useDebounce(isPending, BUSY_INDICATOR_DELAY_MS);
   const { content, background, border } = VARIANT_COLORS[variant];
 
   function renderIcon(): ReactNode {
     if (isPending && isSlow) {
-      return isMotionReduced ? (
-        <AppIcon name="hourglass-outline" size={20} color={content} />
-      ) : (
-        <ActivityIndicator color={colors[content]} aria-hidden />
-      );
+      return <BusyIndicator color={content} />;
     }
     return (
       icon && !isLargeText && <AppIcon name={icon} size={isCompact ? 18 : 20} color={content} />

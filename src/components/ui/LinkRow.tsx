@@ -1,29 +1,30 @@
 import type { ReactNode } from 'react';
 
+import { usePendingAction } from '@/components/hooks/usePendingAction';
 import { useDisplay } from '@/components/theme/DisplayProvider';
 
 import { AppIcon } from './AppIcon';
+import { BusyIndicator } from './BusyIndicator';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Touchable } from './Touchable';
 
 type Props = Pick<ListRowProps, 'title' | 'subtitle' | 'badge' | 'railTone'> & {
-  onPress: () => void;
-  isDisabled?: boolean;
+  /** While a returned promise is pending, the row is busy and ignores presses. */
+  onPress: () => unknown;
 };
 
 /** A `ListRow` that is one button. */
-export function LinkRow({ onPress, isDisabled, ...rowProps }: Props): ReactNode {
+export function LinkRow({ onPress, ...rowProps }: Props): ReactNode {
   const { isLargeText } = useDisplay();
+  const { isPending, runAction } = usePendingAction();
   const label = [rowProps.title, rowProps.subtitle].filter(Boolean).join(', ');
+  const chevron = !isLargeText && (
+    <AppIcon name="chevron-forward" size={20} color="textSecondary" />
+  );
 
   return (
-    <Touchable label={label} onPress={onPress} isDisabled={isDisabled}>
-      <ListRow
-        {...rowProps}
-        trailing={
-          !isLargeText && <AppIcon name="chevron-forward" size={20} color="textSecondary" />
-        }
-      />
+    <Touchable label={label} onPress={() => runAction(onPress)} isBusy={isPending}>
+      <ListRow {...rowProps} trailing={isPending ? <BusyIndicator color="primary" /> : chevron} />
     </Touchable>
   );
 }

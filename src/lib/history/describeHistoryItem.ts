@@ -1,3 +1,4 @@
+import type { HistoryItem } from './historyItems';
 import { findActivity } from '../activity/catalog';
 import { ACTIVITY_CATEGORY_LABELS, getActivityTitle } from '../activity/labels';
 import type { Activity } from '../activity/schema';
@@ -9,7 +10,6 @@ import type { Plan } from '../plan/schema';
 import { FEELING_LABELS } from '../reflection/labels';
 import { formatCount, formatList } from '../text';
 import { formatSessionMinutes, SESSION_OUTCOME_LABELS } from '../timer/labels';
-import type { HistoryItem } from './historyItems';
 
 const MAX_EXCERPT_LENGTH = 60;
 

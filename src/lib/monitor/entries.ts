@@ -1,8 +1,8 @@
 import { findByDate } from '../arrays';
-import { calendarDateField } from '../schema/fields';
 import { listRatedItemKeys, mapItemKeys, type ItemRatings } from './items';
 import type { MonitorEntry } from './schema';
 import type { CalendarDate } from '../dates/calendarDate';
+import { calendarDateField } from '../schema/fields';
 
 /** Returns the entry with the latest date among those that satisfy `isCandidate`. */
 export function findLatestEntry(

@@ -5,7 +5,7 @@ import type { CalendarDate } from '../dates/calendarDate';
 export type DismissedState = 'skipped' | 'rested';
 
 export function createPlanItem(id: string, activityId: string): PlanItem {
-  return { id, activityId, state: 'suggested', replacedById: null, isUserAdded: false };
+  return { id, activityId, state: 'suggested', replacedById: null };
 }
 
 export function isOpenItem(item: PlanItem): boolean {

@@ -29,13 +29,14 @@ export const checkInSchema = object({
 
 export const checkInFormSchema = checkInSchema.pick(['energy', 'sleep', 'clarity', 'symptomLoad']);
 
-export const planItemSchema = object({
+const planItemSchema = object({
   id: idField,
   activityId: idField,
   state: string().oneOf(PLAN_ITEM_STATES).required(),
   /** The id of the plan item that replaced this one in a swap. */
   replacedById: idField.nullable(),
-  isUserAdded: boolean().required(),
+  /** True for an item added from the library, which a repeat check-in keeps. */
+  isUserAdded: boolean().optional(),
 });
 
 export const planSchema = object({

@@ -41,6 +41,8 @@ function createNonNullCheck(description: SchemaFieldDescription): ShapeCheck {
  */
 export function createShapeCheck(description: SchemaFieldDescription): ShapeCheck {
   const isNullable = 'nullable' in description && description.nullable;
+  const isOptional = 'optional' in description && description.optional;
   const isValid = createNonNullCheck(description);
-  return (value) => (value === null ? isNullable : isValid(value));
+  return (value) =>
+    value === null ? isNullable : isValid(value) || (isOptional && value === undefined);
 }

@@ -1,0 +1,48 @@
+import type { BackupCollectionName, BackupCollections } from './backupFile';
+import { BackupRefusalError } from './refusal';
+import { formatCollectionNames } from '../storage/labels';
+
+const NAMES_WITH_IDS = [
+  'activities',
+  'checkIns',
+  'plans',
+  'sessions',
+  'reflections',
+  'monitorEntries',
+  'questions',
+] as const;
+const NAMES_WITH_UNIQUE_DATES = ['checkIns', 'plans', 'monitorEntries'] as const;
+
+function refuseDuplicates(name: BackupCollectionName, noun: string, values: string[]): void {
+  if (new Set(values).size < values.length) {
+    throw new BackupRefusalError(
+      `The same ${noun} appears twice in your ${formatCollectionNames([name])}.`,
+    );
+  }
+}
+
+/** Throws a `BackupRefusalError` for a repeated id, or a repeated date where one per day is allowed. */
+export function checkUniqueness(collections: BackupCollections): void {
+  for (const name of NAMES_WITH_IDS) {
+    refuseDuplicates(
+      name,
+      'record',
+      collections[name].map(({ id }) => id),
+    );
+  }
+  for (const { items } of collections.plans) {
+    refuseDuplicates(
+      'plans',
+      'item',
+      items.map(({ id }) => id),
+    );
+  }
+  for (const name of NAMES_WITH_UNIQUE_DATES) {
+    refuseDuplicates(
+      name,
+      'day',
+      collections[name].map(({ date }) => date),
+    );
+  }
+  refuseDuplicates('treatmentDates', 'day', collections.treatmentDates);
+}
