@@ -23,6 +23,10 @@
       #root {
         display: flex;
       }
+      textarea {
+        /* A native multi-line field grows with its text. */
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>
