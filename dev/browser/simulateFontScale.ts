@@ -21,7 +21,9 @@ export function simulateFontScale(fontScale: number): void {
   Dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fontScale }));
 
   const observer = new MutationObserver(() => {
-    for (const element of document.querySelectorAll<HTMLElement>('[style*="font-size"]')) {
+    for (const element of document.querySelectorAll<HTMLElement>(
+      '[style*="font-size"]:not(svg *)',
+    )) {
       scaleElementText(element, fontScale);
     }
   });

@@ -45,7 +45,7 @@ export default function SetupRoute(): ReactNode {
         <AnalyticsSwitch />
         <ImportBackupRow
           title="Restore from a backup"
-          subtitle="If you used Andante on another phone"
+          subtitle="Bring records from another phone"
         />
       </JoinedRows>
     </ScreenLayout>

@@ -5,6 +5,7 @@ import { StepList } from '@/components/activity/StepList';
 import { useLastPresentValue } from '@/components/hooks/useLastPresentValue';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { SafetyButton } from '@/components/safety/SafetyButton';
 import { FinishControls } from '@/components/timer/FinishControls';
 import { StopReminder } from '@/components/timer/StopReminder';
 import { TimerCard } from '@/components/timer/TimerCard';
@@ -31,7 +32,7 @@ export default function TimerRoute(): ReactNode {
   return (
     <ScreenLayout
       eventName="screen_timer"
-      header={<StackHeader title={getActivityTitle(activity)} />}
+      header={<StackHeader title={getActivityTitle(activity)} action={<SafetyButton />} />}
       footer={
         <>
           <StopReminder />

@@ -1,53 +1,56 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ACTIVITY_CATEGORY_ICONS } from '@/components/activity/activityIcons';
 import { useDisplay } from '@/components/theme/DisplayProvider';
+import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
-import { IconBadge } from '@/components/ui/IconBadge';
 import { OptionCard } from '@/components/ui/OptionCard';
+import { describeSelection, type OptionSelection } from '@/components/ui/optionSelection';
 import { SelectionMark } from '@/components/ui/SelectionMark';
-import { SurfaceCard } from '@/components/ui/SurfaceCard';
-import { SPACING } from '@/constants/layout';
+import { RADII, SPACING } from '@/constants/layout';
 import { ACTIVITY_CATEGORY_LABELS } from '@/lib/activity/labels';
 import { ACTIVITY_CATEGORIES, type ActivityCategory } from '@/lib/activity/schema';
-import { toggleValue } from '@/lib/arrays';
 
-type Props = { value: ActivityCategory[]; onChange: (value: ActivityCategory[]) => void };
+import { ACTIVITY_CATEGORY_ICONS } from './activityIcons';
 
-const MIN_OPTION_WIDTH = 148;
+type Props = {
+  label: string;
+  selection: OptionSelection<ActivityCategory>;
+  onPress: (category: ActivityCategory) => void;
+};
 
-export function CategoryPicker({ value, onChange }: Props): ReactNode {
-  const { fontScale, isLargeText } = useDisplay();
+const MIN_OPTION_WIDTH = 144;
+
+export function CategoryPicker({ label, selection, onPress }: Props): ReactNode {
+  const { colors, fontScale, isLargeText } = useDisplay();
+  const { groupRole, optionRole, checkedValues } = describeSelection(selection);
 
   return (
-    <SurfaceCard>
-      <AppText variant="bodyBold" role="heading">
-        What would you like more of?
-      </AppText>
-      <View style={styles.grid}>
-        {ACTIVITY_CATEGORIES.map((category) => (
-          <OptionCard
-            key={category}
-            role="checkbox"
-            label={ACTIVITY_CATEGORY_LABELS[category]}
-            tone={category}
-            isChecked={value.includes(category)}
-            onPress={() => onChange(toggleValue(value, category))}
-            style={[styles.option, { width: isLargeText ? '100%' : MIN_OPTION_WIDTH * fontScale }]}
-          >
-            {value.includes(category) ? (
-              <View style={!isLargeText && styles.mark}>
-                <SelectionMark isChecked tone={category} />
-              </View>
+    <View role={groupRole} aria-label={label} style={styles.grid}>
+      {ACTIVITY_CATEGORIES.map((category) => (
+        <OptionCard
+          key={category}
+          role={optionRole}
+          label={ACTIVITY_CATEGORY_LABELS[category]}
+          tone={category}
+          isChecked={checkedValues.includes(category)}
+          onPress={() => onPress(category)}
+          style={[
+            styles.option,
+            isLargeText ? styles.fullWidth : { width: MIN_OPTION_WIDTH * fontScale },
+          ]}
+        >
+          <View style={[styles.icon, { backgroundColor: colors[`${category}Container`] }]}>
+            {checkedValues.includes(category) ? (
+              <SelectionMark isChecked tone={category} />
             ) : (
-              <IconBadge icon={ACTIVITY_CATEGORY_ICONS[category]} tone={category} />
+              <AppIcon name={ACTIVITY_CATEGORY_ICONS[category]} color={category} />
             )}
-            <AppText variant="bodyBold">{ACTIVITY_CATEGORY_LABELS[category]}</AppText>
-          </OptionCard>
-        ))}
-      </View>
-    </SurfaceCard>
+          </View>
+          <AppText variant="bodyBold">{ACTIVITY_CATEGORY_LABELS[category]}</AppText>
+        </OptionCard>
+      ))}
+    </View>
   );
 }
 
@@ -55,11 +58,17 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   option: {
     flexGrow: 1,
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    minHeight: 64,
+    minWidth: '40%',
+    minHeight: 60,
     padding: SPACING.sm,
     paddingRight: SPACING.xs,
   },
-  mark: { width: 44, alignItems: 'center' },
+  fullWidth: { width: '100%', flexWrap: 'wrap', alignContent: 'center' },
+  icon: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 40,
+    minHeight: 40,
+    borderRadius: RADII.round,
+  },
 });

@@ -46,6 +46,6 @@ export const CheckInOptionCard = memo(function CheckInOptionCard({
 });
 
 const styles = StyleSheet.create({
-  option: { gap: SPACING.lg, minHeight: 70, paddingHorizontal: SPACING.lg },
+  option: { gap: SPACING.md, minHeight: 70, paddingHorizontal: SPACING.lg },
   content: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 
+import { useDisplay } from '@/components/theme/DisplayProvider';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/layout';
 import { countCharacters, formatInteger } from '@/lib/text';
@@ -11,7 +12,7 @@ import { FieldError } from './FieldError';
 
 type Props<Values extends FieldValues> = Pick<
   TextInputProps,
-  'placeholder' | 'keyboardType' | 'autoCapitalize' | 'autoFocus'
+  'placeholder' | 'keyboardType' | 'autoCapitalize'
 > & {
   control: Control<Values>;
   name: Path<Values>;
@@ -36,12 +37,14 @@ export function FormTextField<Values extends FieldValues>({
   characterLimit,
   hint,
   labelAction,
+  placeholder,
   ...inputProps
 }: Props<Values>): ReactNode {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
+  const { isLargeText } = useDisplay();
   const characterCount = countCharacters(value);
   const isMultiline = minHeight !== undefined;
 
@@ -54,6 +57,7 @@ export function FormTextField<Values extends FieldValues>({
       <AppTextInput
         {...inputProps}
         ref={ref}
+        placeholder={isLargeText ? undefined : placeholder}
         label={label}
         value={value}
         onChangeText={onChange}

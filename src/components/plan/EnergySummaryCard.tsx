@@ -14,11 +14,11 @@ import type { CheckInScore } from '@/lib/plan/schema';
 type Props = { energy: CheckInScore };
 
 export function EnergySummaryCard({ energy }: Props): ReactNode {
-  const { isLargeText } = useDisplay();
+  const { isNarrow } = useDisplay();
 
   return (
     <SurfaceCard style={styles.card}>
-      {!isLargeText && <EnergyBattery energy={energy} />}
+      {!isNarrow && <EnergyBattery energy={energy} />}
       <View style={styles.content}>
         <ContentRow
           title={ENERGY_SUMMARIES[energy]}

@@ -42,7 +42,11 @@ export function PlanItemRow({ item, action, children }: Props): ReactNode {
   return (
     <ListRow
       title={title}
-      subtitle={activity && describeActivity(activity)}
+      subtitle={
+        action && item.state === 'inProgress'
+          ? PLAN_ITEM_STATE_LABELS.inProgress
+          : activity && describeActivity(activity)
+      }
       badge={badge}
       railTone={badge.tone}
       trailing={action || statePill}

@@ -40,7 +40,7 @@ export function StartButton({ date, item }: Props): ReactNode {
     <ActionButton
       label={label}
       accessibilityLabel={`${label} ${activity.title}`}
-      variant={hasTimer ? 'filled' : 'tonal'}
+      variant="tonal"
       isCompact
       onPress={startItem}
     />

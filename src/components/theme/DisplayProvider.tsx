@@ -17,11 +17,15 @@ type DisplayState = {
   fontScale: number;
   /** True when text is too large for side-by-side layouts at this screen width. */
   isLargeText: boolean;
+  /** True on a small phone and with enlarged text, where padding and decoration give way. */
+  isNarrow: boolean;
   isMotionReduced: boolean;
 };
 
 const LARGE_FONT_SCALE = 1.5;
-const MIN_WIDTH_PER_FONT_SCALE = 300;
+
+/** Window width divided by font scale. */
+const SCALED_WIDTH_LIMITS = { largeText: 300, narrow: 370 };
 
 const DisplayContext = createContext<DisplayState | null>(null);
 
@@ -32,16 +36,19 @@ export function DisplayProvider({ appearance, accessibility, children }: Props):
   useEffect(() => accessibility.subscribeToReducedMotion(setIsMotionReduced), [accessibility]);
 
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
-  const isLargeText = fontScale >= LARGE_FONT_SCALE || width / fontScale < MIN_WIDTH_PER_FONT_SCALE;
+  const isLargeText =
+    fontScale >= LARGE_FONT_SCALE || width / fontScale < SCALED_WIDTH_LIMITS.largeText;
+  const isNarrow = width / fontScale < SCALED_WIDTH_LIMITS.narrow;
   const display = useMemo(
     () => ({
       colors: isDark ? DARK_COLORS : LIGHT_COLORS,
       isDark,
       fontScale,
       isLargeText,
+      isNarrow,
       isMotionReduced,
     }),
-    [isDark, fontScale, isLargeText, isMotionReduced],
+    [isDark, fontScale, isLargeText, isNarrow, isMotionReduced],
   );
 
   return <DisplayContext value={display}>{children}</DisplayContext>;

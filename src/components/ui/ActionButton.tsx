@@ -98,10 +98,10 @@ const styles = StyleSheet.create({
     minWidth: TARGET_SIZE.regular,
     maxWidth: '100%',
     minHeight: TARGET_SIZE.large,
-    paddingHorizontal: SPACING.lg + 2,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.sheet,
   },
-  compact: { minHeight: TARGET_SIZE.regular },
+  compact: { minHeight: TARGET_SIZE.regular, paddingHorizontal: SPACING.lg + 2 },
   narrowPadding: { paddingHorizontal: SPACING.sm },
 });

@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDisplay } from '@/components/theme/DisplayProvider';
 import { SPACING } from '@/constants/layout';
 
 import { ChipLabel } from './ChipLabel';
+import { describeSelection, type OptionSelection } from './optionSelection';
 import { SelectionControl } from './SelectionControl';
 
 type Props<Value extends string> = {
   label: string;
   options: readonly Value[];
   optionLabels: Record<Value, string>;
-  /** An array makes the chips checkboxes; a single value makes them radio buttons. */
-  selection: Value | readonly Value[];
+  selection: OptionSelection<Value>;
   onPress: (value: Value) => void;
   /** Rendered after the chips, in the same wrapping row. */
   children?: ReactNode;
@@ -25,16 +26,21 @@ export function ChipGroup<Value extends string>({
   onPress,
   children,
 }: Props<Value>): ReactNode {
-  const isSingleChoice = typeof selection === 'string';
+  const { groupRole, optionRole, checkedValues } = describeSelection(selection);
+  const { isNarrow } = useDisplay();
 
   return (
-    <View role={isSingleChoice ? 'radiogroup' : 'group'} aria-label={label} style={styles.group}>
+    <View
+      role={groupRole}
+      aria-label={label}
+      style={[styles.group, { columnGap: isNarrow ? SPACING.xs : SPACING.sm }]}
+    >
       {options.map((option) => {
-        const isChecked = isSingleChoice ? selection === option : selection.includes(option);
+        const isChecked = checkedValues.includes(option);
         return (
           <SelectionControl
             key={option}
-            role={isSingleChoice ? 'radio' : 'checkbox'}
+            role={optionRole}
             label={optionLabels[option]}
             isChecked={isChecked}
             onPress={() => onPress(option)}
@@ -54,6 +60,6 @@ export function ChipGroup<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap' },
   chip: { maxWidth: '100%' },
 });

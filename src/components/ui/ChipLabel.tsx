@@ -11,20 +11,21 @@ type Props = { label: string; isActive: boolean; icon?: AppIconName };
 
 /** The visible pill of a chip. Its vertical margin completes the touch target. */
 export function ChipLabel({ label, isActive, icon }: Props): ReactNode {
-  const { colors, isLargeText } = useDisplay();
+  const { colors, isNarrow } = useDisplay();
   const contentColor = isActive ? 'onPrimary' : 'textPrimary';
 
   return (
     <View
       style={[
         styles.pill,
+        isNarrow && styles.narrowPadding,
         {
           backgroundColor: isActive ? colors.primary : colors.surface,
           borderColor: isActive ? colors.primary : colors.controlOutline,
         },
       ]}
     >
-      {icon && <AppIcon name={icon} size={isLargeText ? 24 : 16} color={contentColor} />}
+      {icon && <AppIcon name={icon} size={16} color={contentColor} />}
       <AppText variant="secondaryBold" color={contentColor}>
         {label}
       </AppText>
@@ -45,4 +46,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.bar,
   },
+  narrowPadding: { paddingHorizontal: SPACING.sm },
 });

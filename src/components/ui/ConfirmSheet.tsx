@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { usePendingAction } from '@/components/hooks/usePendingAction';
+import { SPACING } from '@/constants/layout';
 
 import { ActionButton } from './ActionButton';
 import { BottomSheet } from './BottomSheet';
-import { EqualColumns } from './EqualColumns';
 
 type Props = {
   title: string;
@@ -16,7 +17,10 @@ type Props = {
   children?: ReactNode;
 };
 
-/** Asks before a destructive action. Cancelling is unavailable once the action is running. */
+/**
+ * Asks before a destructive action. Cancel is at the bottom, where the second tap of a double tap
+ * on a footer's Delete button lands.
+ */
 export function ConfirmSheet({
   title,
   description,
@@ -31,15 +35,15 @@ export function ConfirmSheet({
   return (
     <BottomSheet title={title} description={description} onClose={() => runAction(onCancel)}>
       {children}
-      <EqualColumns>
-        <ActionButton label="Cancel" variant="outlined" isDisabled={isPending} onPress={onCancel} />
+      <View style={{ gap: SPACING.sm }}>
         <ActionButton
           label={confirmLabel}
           variant="destructive"
           isDisabled={isConfirmDisabled}
           onPress={() => runAction(onConfirm)}
         />
-      </EqualColumns>
+        <ActionButton label="Cancel" variant="outlined" isDisabled={isPending} onPress={onCancel} />
+      </View>
     </BottomSheet>
   );
 }

@@ -49,8 +49,15 @@ export function ContentRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+  },
   stack: { alignItems: 'flex-start', gap: SPACING.sm },
-  text: { flex: 1 },
+  // `trailing` wraps to its own line instead of squeezing the text below this width.
+  text: { flexGrow: 1, flexBasis: 110 },
   stackedText: { alignSelf: 'stretch' },
 });

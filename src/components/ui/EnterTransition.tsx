@@ -10,7 +10,7 @@ type Props = { effect: keyof typeof KEYFRAMES; style?: StyleProp<ViewStyle>; chi
 const KEYFRAMES = {
   fade: { from: { opacity: 0.2 }, to: { opacity: 1 } },
   scale: { from: { transform: [{ scale: 0.8 }] }, to: { transform: [{ scale: 1 }] } },
-  slideUp: { from: { transform: [{ translateY: 80 }] }, to: { transform: [{ translateY: 0 }] } },
+  slideUp: { from: { transform: [{ translateY: 40 }] }, to: { transform: [{ translateY: 0 }] } },
 } satisfies Record<string, CSSAnimationKeyframes>;
 
 /** Animates `children` once, on mount, unless motion is reduced. */

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useDisplay } from '@/components/theme/DisplayProvider';
 import { RADII, SPACING, TARGET_SIZE } from '@/constants/layout';
@@ -12,56 +12,70 @@ import { Touchable } from './Touchable';
 
 type Props = { message: SnackbarMessage };
 
+const NEUTRAL_COLORS = {
+  content: 'onSnackbar',
+  background: 'snackbar',
+  border: 'snackbar',
+} as const;
+const ERROR_COLORS = { content: 'error', background: 'errorContainer', border: 'error' } as const;
+
+/** Large text scrolls beyond this share of the window, which keeps the buttons in view. */
+const MAX_TEXT_HEIGHT_RATIO = 0.3;
+
 export function Snackbar({ message: { text, isError, action } }: Props): ReactNode {
   const { colors, isLargeText } = useDisplay();
   const { height } = useWindowDimensions();
   const dismissMessage = useSnackbarStore((state) => state.dismissMessage);
-  const contentColor = isError ? 'onPrimary' : 'onSnackbar';
+  const { content, background, border } = isError ? ERROR_COLORS : NEUTRAL_COLORS;
 
   function runAction(): void {
     dismissMessage();
     action?.onPress();
   }
 
+  const textElement = (
+    <AppText variant="secondaryBold" color={content} style={styles.text}>
+      {text}
+    </AppText>
+  );
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
+    <View
       style={[
         styles.snackbar,
-        { maxHeight: height / 3, backgroundColor: isError ? colors.error : colors.snackbar },
+        !isLargeText && styles.row,
+        { backgroundColor: colors[background], borderColor: colors[border] },
       ]}
-      contentContainerStyle={[styles.content, isLargeText && styles.wrappedContent]}
     >
-      <AppText
-        variant="secondaryBold"
-        color={contentColor}
-        style={[styles.text, isLargeText ? styles.fullWidthText : styles.rowText]}
-      >
-        {text}
-      </AppText>
-      {action && (
-        <Touchable label={action.label} onPress={runAction} style={styles.button}>
-          <AppText variant="secondaryBold" color={contentColor} style={styles.actionLabel}>
-            {action.label}
-          </AppText>
-        </Touchable>
+      {isLargeText ? (
+        <ScrollView persistentScrollbar style={{ maxHeight: height * MAX_TEXT_HEIGHT_RATIO }}>
+          {textElement}
+        </ScrollView>
+      ) : (
+        textElement
       )}
-      <Touchable label="Dismiss message" onPress={dismissMessage} style={styles.button}>
-        <AppIcon name="close" color={contentColor} />
-      </Touchable>
-    </ScrollView>
+      <View style={styles.buttons}>
+        {action && (
+          <Touchable label={action.label} onPress={runAction} style={styles.button}>
+            <AppText variant="secondaryBold" color={content} style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+        <Touchable label="Dismiss message" onPress={dismissMessage} style={styles.button}>
+          <AppIcon name="close" color={content} />
+        </Touchable>
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  snackbar: { flexGrow: 0, flexShrink: 0, borderRadius: RADII.field },
-  content: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg },
-  wrappedContent: { flexWrap: 'wrap', justifyContent: 'flex-end' },
-  text: { paddingVertical: SPACING.md },
-  rowText: { flex: 1 },
-  fullWidthText: { width: '100%' },
+  snackbar: { borderWidth: 1, borderRadius: RADII.field },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  text: { paddingVertical: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
+  buttons: { flexDirection: 'row', justifyContent: 'flex-end' },
   button: {
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: TARGET_SIZE.regular,

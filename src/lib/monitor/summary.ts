@@ -44,9 +44,11 @@ type SummaryInput = {
   today: CalendarDate;
 };
 
+/** States a year only on the last span of that year. */
 function formatDaySpans(days: MonitorDay[], referenceDate: ReferenceDate): string {
-  return mergeConsecutiveDates(days.map((day) => day.date))
-    .map((span) => formatCalendarRange(span, referenceDate))
+  const spans = mergeConsecutiveDates(days.map((day) => day.date));
+  return spans
+    .map((span, index) => formatCalendarRange(span, spans[index + 1]?.start ?? referenceDate))
     .join(', ');
 }
 

@@ -19,7 +19,7 @@ export const careContactSchema = object({
   phoneNumber: createTextField(40).test({
     name: 'phoneNumber',
     skipAbsent: true,
-    message: 'Enter one phone number, such as 020 7946 0123',
+    message: 'Enter one phone number, in digits',
     test: (value) => /^\+?\d{3,17}(,\d+)?$/.test(toDialString(value)),
   }),
 });

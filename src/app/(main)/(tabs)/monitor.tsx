@@ -22,7 +22,7 @@ export default function MonitorRoute(): ReactNode {
         <IllustratedCard
           artwork={<EmptyStateScene subject="flag" tone="monitor" />}
           title="Start with your baseline"
-          description="Rate a usual day once, to set later days beside. It's optional, and never changes your plan."
+          description="Rate a usual day once, to compare other days with. It never changes your plan."
         >
           <CareTeamHint />
         </IllustratedCard>

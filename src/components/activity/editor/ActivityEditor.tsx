@@ -10,12 +10,10 @@ import { useRecordId } from '@/components/hooks/useRecordId';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SegmentedOptions } from '@/components/ui/SegmentedOptions';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
-import { ACTIVITY_CATEGORY_LABELS, ENERGY_LEVEL_LABELS } from '@/lib/activity/labels';
+import { ENERGY_LEVEL_LABELS } from '@/lib/activity/labels';
 import {
-  ACTIVITY_CATEGORIES,
   ACTIVITY_ENERGY_LEVELS,
   ACTIVITY_LIMITS,
   activityFormSchema,
@@ -25,6 +23,7 @@ import {
 import { getDraftKey } from '@/lib/draft/drafts';
 import { useActivityStore } from '@/store/hooks';
 
+import { CategoryPicker } from '../CategoryPicker';
 import { IconField } from './IconField';
 import { StepsField } from './StepsField';
 
@@ -74,13 +73,7 @@ export function ActivityEditor({ activity }: Props): ReactNode {
             control={control}
             name="category"
             render={({ field: { value, onChange } }) => (
-              <ChipGroup
-                label="Category"
-                options={ACTIVITY_CATEGORIES}
-                optionLabels={ACTIVITY_CATEGORY_LABELS}
-                selection={value}
-                onPress={onChange}
-              />
+              <CategoryPicker label="Category" selection={value} onPress={onChange} />
             )}
           />
         </FieldGroup>

@@ -19,11 +19,11 @@ const MARK_HEIGHT = CHART_HEIGHT - PLOT_INSETS.bottom + 4 - MARK_TOP;
 export function DayMarks({ days, itemKey, width }: Props): ReactNode {
   const { colors } = useDisplay();
   const dayWidth = getDayWidth(width, days.length);
-  const markWidth = Math.min(MAX_MARK_WIDTH, dayWidth * 0.7);
-  const markStyle =
-    dayWidth >= MIN_WIDE_DAY_WIDTH
-      ? { fill: colors.surfaceVariant, stroke: colors.controlOutline, strokeDasharray: '2 3' }
-      : { fill: colors.outline };
+  const isWide = dayWidth >= MIN_WIDE_DAY_WIDTH;
+  const markWidth = isWide ? Math.min(MAX_MARK_WIDTH, dayWidth * 0.7) : dayWidth;
+  const markStyle = isWide
+    ? { fill: colors.surfaceVariant, stroke: colors.controlOutline, strokeDasharray: '2 3' }
+    : { fill: colors.divider };
   const positionedDays = days.map((day, index) => ({
     day,
     x: PLOT_INSETS.left + (index + 0.5) * dayWidth,

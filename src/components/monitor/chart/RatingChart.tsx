@@ -32,7 +32,7 @@ export function RatingChart({
   baselineRating,
   width,
 }: RatingChartProps): ReactNode {
-  const { colors } = useDisplay();
+  const { colors, isLargeText } = useDisplay();
   const today = useCurrentDate();
   const isWide = getDayWidth(width, days.length) >= MIN_WIDE_DAY_WIDTH;
   const ratings = days.map((day) => getDayRating(day, itemKey));
@@ -88,7 +88,7 @@ export function RatingChart({
           plotBackground: 'transparent',
           grid: colors.outline,
           mutedText: colors.textSecondary,
-          typography: { fontFamily: FONT_FAMILIES.semiBold, axisLabelSize: 13 },
+          typography: { fontFamily: FONT_FAMILIES.semiBold, axisLabelSize: isLargeText ? 20 : 13 },
         }}
       />
       <DateAxis days={days} width={width} />

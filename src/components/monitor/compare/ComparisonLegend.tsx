@@ -30,6 +30,11 @@ export function ComparisonLegend({ baseline, periodA, periodB }: Props): ReactNo
       <AppText variant="caption" color="textSecondary">
         0 is none. 4 is strongest or hardest.
       </AppText>
+      {periodB.recordedDayCount === 0 && (
+        <AppText variant="secondary">
+          No entries in this range yet. Averages appear once two days are logged.
+        </AppText>
+      )}
     </View>
   );
 }

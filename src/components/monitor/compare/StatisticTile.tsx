@@ -10,7 +10,7 @@ import { NOT_ENOUGH_RECORDS } from '@/lib/monitor/descriptions';
 type Props = { label: string; value: string; detail?: string; tone: ColorTone };
 
 export function StatisticTile({ label, value, detail, tone }: Props): ReactNode {
-  const { colors } = useDisplay();
+  const { colors, isLargeText } = useDisplay();
   const isNumeric = value !== NOT_ENOUGH_RECORDS;
 
   return (
@@ -18,7 +18,7 @@ export function StatisticTile({ label, value, detail, tone }: Props): ReactNode 
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
-      <View style={styles.valueRow}>
+      <View style={!isLargeText && styles.valueRow}>
         <AppText
           variant={isNumeric ? 'title' : 'secondaryBold'}
           color={isNumeric ? tone : 'textPrimary'}

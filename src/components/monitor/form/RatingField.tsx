@@ -66,7 +66,7 @@ export const RatingField = memo(function RatingField({ control, itemKey }: Props
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm, paddingHorizontal: SPACING.lg - 1, paddingVertical: SPACING.md - 1 },
-  narrowPadding: { paddingHorizontal: SPACING.sm },
+  narrowPadding: { paddingHorizontal: SPACING.sm - 2 },
   spreadRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -46,7 +46,7 @@ export const RatingTile = memo(function RatingTile({
         {rating}
       </AppText>
       {isLargeText && (
-        <AppText variant="secondaryBold" color={textColor}>
+        <AppText variant="secondary" color={textColor}>
           {ratingLabel}
         </AppText>
       )}

@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useDisplay } from '@/components/theme/DisplayProvider';
+import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { EqualColumns } from '@/components/ui/EqualColumns';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/constants/layout';
+import { SPACING, TARGET_SIZE } from '@/constants/layout';
 
 const REPORTS = [
   { title: 'Compare', icon: 'analytics-outline', href: '/monitor/compare' },
@@ -15,12 +17,18 @@ const REPORTS = [
 ] as const;
 
 export function ReportLinks(): ReactNode {
+  const { isNarrow } = useDisplay();
+
   return (
     <EqualColumns gap={SPACING.md}>
       {REPORTS.map(({ title, icon, href }) => (
         <Touchable key={title} label={title} onPress={() => router.navigate(href)}>
           <SurfaceCard isFullBleed style={styles.card}>
-            <IconBadge icon={icon} tone="monitor" />
+            {isNarrow ? (
+              <AppIcon name={icon} color="monitor" />
+            ) : (
+              <IconBadge icon={icon} tone="monitor" />
+            )}
             <AppText variant="bodyBold">{title}</AppText>
           </SurfaceCard>
         </Touchable>
@@ -34,6 +42,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
+    minHeight: TARGET_SIZE.large,
     paddingVertical: SPACING.md,
     paddingLeft: SPACING.md,
   },

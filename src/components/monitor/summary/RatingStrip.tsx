@@ -52,7 +52,7 @@ export function RatingStrip({ days, itemKey }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
+  strip: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
   column: { alignItems: 'center', paddingHorizontal: 1.5 },
   cell: { alignSelf: 'stretch' },
 });

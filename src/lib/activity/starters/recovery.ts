@@ -19,7 +19,7 @@ export const RECOVERY_STARTERS: StarterDefinition[] = [
     title: 'Rest your eyes',
     energyLevel: 'low',
     minutes: 3,
-    icon: 'eye-off',
+    icon: 'cloudy-night',
     steps: [
       'Sit or lie with your head supported.',
       'Put the phone down and close your eyes.',
