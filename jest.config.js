@@ -1,8 +1,6 @@
-// A non-UTC default exposes code that confuses local dates with UTC dates.
-process.env.TZ = process.env.TEST_TIME_ZONE ?? 'Europe/Berlin';
-
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
+  testEnvironment: '<rootDir>/test/environment.js',
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
 };
 

@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 import { mapItemKeys } from '@/lib/monitor/items';
 import { INITIAL_SETTINGS } from '@/lib/settings/schema';
 
@@ -133,5 +135,16 @@ export function buildMonitorEntry({ ratings = { fatigue: 2 }, ...overrides } = {
     notes: '',
     updatedAt: TIMESTAMP,
     ...overrides,
+  };
+}
+
+/** `content` is bytes, text, or a value to write as JSON. */
+export function buildPickedFile(content) {
+  const isRaw = typeof content === 'string' || Buffer.isBuffer(content);
+  const bytes = new Uint8Array(Buffer.from(isRaw ? content : JSON.stringify(content)));
+  return {
+    sizeInBytes: bytes.length,
+    readBytes: jest.fn(async () => bytes),
+    deleteCopy: jest.fn(),
   };
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { openCollectionDatabase } from '@/lib/storage/database';
+import { loadAppStores } from '@/store/appStores';
 
 import { buildSettings } from './builders';
+import { createFakeServices } from './fakes/services';
 import { copyStorage, createFakeStorage } from './fakes/storage';
 
 export function openDatabase(storage) {
@@ -21,4 +23,11 @@ export async function createSeededStorage(collections = {}) {
 export async function loadStoredCollections(storage) {
   const database = await openDatabase(copyStorage(storage));
   return database.getState();
+}
+
+/** Returns the stores without a UI. `getState` merges the state and actions of every domain store. */
+export async function loadStores(storage) {
+  const stores = await loadAppStores(createFakeServices({ storage }));
+  const domainStores = Object.values(stores).filter((store) => 'getState' in store);
+  return { getState: () => Object.assign({}, ...domainStores.map((store) => store.getState())) };
 }

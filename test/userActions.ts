@@ -1,12 +1,12 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function pressControl(role, name) {
-  await userEvent.press(screen.getByRole(role, { name }));
+export async function pressControl(role, name, container = screen) {
+  await userEvent.press(container.getByRole(role, { name }));
   await advanceTime(0);
 }
 
@@ -16,6 +16,10 @@ export function pressButton(name) {
 
 export function selectRadio(name) {
   return pressControl('radio', name);
+}
+
+export function selectRadioInGroup(groupLabel, name) {
+  return pressControl('radio', name, within(screen.getByLabelText(groupLabel)));
 }
 
 export function toggleCheckbox(name) {
@@ -64,4 +68,14 @@ export async function checkInWithEnergy(energy) {
   await pressButton(/^(Check in|Update check-in)$/);
   await selectRadio(new RegExp(`${energy} of 5`));
   await pressButton('Show my plan');
+}
+
+export async function deleteAllData(confirmationText = 'DELETE') {
+  await pressButton('Delete all data');
+  await enterText('Type DELETE to confirm', confirmationText);
+  await pressButton('Delete all');
+}
+
+export function confirmDeletion() {
+  return pressControl('button', 'Delete', within(screen.getByLabelText(/^Delete this /)));
 }

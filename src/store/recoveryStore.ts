@@ -32,7 +32,7 @@ export function createRecoveryStore({ database, services }: StoreDependencies): 
         .getState()
         .recoveryCopies.map(({ collectionName, text }) => ({ collectionName, text }));
       return services.sharing.shareFile({
-        fileName: `Andante recovery copy ${toCalendarDate(services.clock.getNow())}.json`,
+        fileName: `Andante-recovery-copy-${toCalendarDate(services.clock.getNow())}.json`,
         text: JSON.stringify(copies, null, 2),
       });
     },

@@ -4,8 +4,9 @@ import { useStore } from 'zustand';
 
 import { useAppFonts } from '@/components/theme/useAppFonts';
 import type { Services } from '@/lib/services';
-import { loadAppStores, type AppStores } from '@/store/appStores';
+import type { AppStores } from '@/store/appStores';
 import { AppStoresContext } from '@/store/hooks';
+import { launchAppStores } from '@/store/launch';
 
 import { ErrorScreen } from './ErrorScreen';
 import { ThemedRoot } from './ThemedRoot';
@@ -20,7 +21,7 @@ export function AppProviders({ services, children }: Props): ReactNode {
   const [stores, setStores] = useState<AppStores | 'loading' | 'failed'>('loading');
 
   const loadStores = useCallback(
-    () => loadAppStores(services).then(setStores, () => setStores('failed')),
+    () => launchAppStores(services).then(setStores, () => setStores('failed')),
     [services],
   );
 
@@ -53,11 +54,6 @@ function StoresProvider({
   const appearance = useStore(stores.settingsStore, (state) => state.settings.appearance);
   useClockRefresh(stores);
   useSnackbarTimeout(stores.snackbarStore);
-
-  useEffect(() => {
-    // A share target may read a file after the sheet closes, so files are deleted at the next launch.
-    stores.services.sharing.deleteCachedFiles().catch(() => {});
-  }, [stores]);
 
   return (
     <AppStoresContext value={stores}>

@@ -36,7 +36,7 @@ export function createBackupFile(collections: BackupCollections, now: Date): Tex
     exportedAt: now.toISOString(),
   };
   return {
-    fileName: `Andante backup ${toCalendarDate(now)}.json`,
+    fileName: `Andante-backup-${toCalendarDate(now)}.json`,
     text: JSON.stringify({ ...header, ...collections }),
   };
 }

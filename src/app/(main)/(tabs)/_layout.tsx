@@ -5,10 +5,7 @@ import { FloatingTabBar } from '@/components/layout/FloatingTabBar';
 
 export default function MainTabsLayout(): ReactNode {
   return (
-    <Tabs
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-      tabBar={(props) => <FloatingTabBar {...props} />}
-    >
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabBar {...props} />}>
       <Tabs.Screen name="index" />
     </Tabs>
   );

@@ -8,6 +8,7 @@ import { HistoryDaySection } from '@/components/history/HistoryDaySection';
 import { HistoryFilterBar } from '@/components/history/HistoryFilterBar';
 import { useDeletion } from '@/components/history/useDeletion';
 import { useRecordsByType } from '@/components/history/useRecordsByType';
+import { useValueWhileFocused } from '@/components/hooks/useValueWhileFocused';
 import { ListScreenLayout } from '@/components/layout/ListScreenLayout';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { StorageNotice } from '@/components/storage/StorageNotice';
@@ -23,7 +24,7 @@ const EMPTY_FILTER: HistoryFilter = { types: [], date: null };
 
 export default function HistoryRoute(): ReactNode {
   const analytics = useAnalytics();
-  const recordsByType = useRecordsByType();
+  const recordsByType = useValueWhileFocused(useRecordsByType());
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [itemToDelete, setItemToDelete] = useState<HistoryItem | null>(null);
   const deletion = useDeletion(itemToDelete);

@@ -71,5 +71,5 @@ export function createSummaryDocument(summary: AppointmentSummary): HtmlDocument
 </body>
 </html>`;
 
-  return { fileName: `${title}.pdf`, html };
+  return { fileName: `${title.replaceAll(' ', '-')}.pdf`, html };
 }
