@@ -26,8 +26,8 @@ export async function loadStoredCollections(storage) {
 }
 
 /** Returns the stores without a UI. `getState` merges the state and actions of every domain store. */
-export async function loadStores(storage) {
-  const stores = await loadAppStores(createFakeServices({ storage }));
+export async function loadStores(storage, serviceOverrides) {
+  const stores = await loadAppStores(createFakeServices({ storage, ...serviceOverrides }));
   const domainStores = Object.values(stores).filter((store) => 'getState' in store);
   return { getState: () => Object.assign({}, ...domainStores.map((store) => store.getState())) };
 }

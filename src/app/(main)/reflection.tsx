@@ -35,7 +35,7 @@ export default function ReflectionRoute(): ReactNode {
     schema: reflectionFormSchema,
     initialValues: {
       date: reflection?.date ?? today,
-      feeling: reflection?.feeling,
+      feeling: reflection?.feeling ?? null,
       text: reflection?.text ?? '',
     },
     saveRecord: (values) => saveReflection(reflectionId, values),

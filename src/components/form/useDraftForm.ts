@@ -19,8 +19,8 @@ type Options<Values extends FieldValues> = {
   /** Constant while the form is mounted; remount the form to change it. */
   draftKey: string;
   schema: AnyObjectSchema;
-  /** The values without a draft. */
-  initialValues: DefaultValues<Values>;
+  /** The values without a draft. An unanswered field is null, because a reset skips undefined. */
+  initialValues: { [Name in keyof Values]: Values[Name] | null };
   saveRecord: (values: Values) => Promise<void>;
   savedMessage: string;
   closesOnSave?: boolean;
@@ -61,7 +61,7 @@ export function useDraftForm<Values extends FieldValues>({
   const [restoredValues, setRestoredValues] = useState(() => findDraft(draftKey)?.values);
   const form = useForm<Values>({
     resolver: yupResolver(schema) as Resolver<Values>,
-    defaultValues: { ...initialValues, ...restoredValues },
+    defaultValues: { ...initialValues, ...restoredValues } as DefaultValues<Values>,
   });
 
   function writeDraft(values: object): Promise<void> {
@@ -96,7 +96,7 @@ export function useDraftForm<Values extends FieldValues>({
 
   function discardDraft(): void {
     const discardedValues = structuredClone(form.getValues());
-    form.reset(initialValues);
+    form.reset(initialValues as Values);
     setRestoredValues(undefined);
 
     function restoreDraft(): void {

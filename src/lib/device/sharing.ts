@@ -1,6 +1,5 @@
 import { Directory } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 
 import type { FileSharing, TextFile } from '../services';
 import { hasErrorCode } from './errorCode';
@@ -27,9 +26,11 @@ async function saveToDirectory({ fileName, text }: TextFile): Promise<'saved' | 
   }
 }
 
-export const deviceSharing: FileSharing = {
-  shareFile,
-  // The iOS share sheet always offers "Save to Files"; Android's may have no equivalent.
-  saveToDirectory: Platform.OS === 'android' ? saveToDirectory : null,
-  deleteCachedFiles,
-};
+export function createDeviceSharing(platform: string): FileSharing {
+  return {
+    shareFile,
+    // The iOS share sheet always offers "Save to Files"; Android's may have no equivalent.
+    saveToDirectory: platform === 'android' ? saveToDirectory : null,
+    deleteCachedFiles,
+  };
+}

@@ -1,5 +1,12 @@
 import type { PlanContext } from './eligibility';
-import { createPlanItem, findPlanItem, isOpenItem, removeItems, setItemState } from './planItems';
+import {
+  createPlanItem,
+  findOpenItem,
+  findPlanItem,
+  isOpenItem,
+  removeItems,
+  setItemState,
+} from './planItems';
 import { createActivityRanker } from './ranking';
 import type { Plan, PlanItem } from './schema';
 
@@ -30,10 +37,11 @@ export function findReplacementItem(plan: Plan, itemId: string): PlanItem | unde
   return findPlanItem(plan, findPlanItem(plan, itemId)?.replacedById ?? null);
 }
 
-/** Returns `plan` itself once the user has acted on the replacement. */
+/** Returns `plan` itself once the user has acted on the replacement or added the original again. */
 export function undoPlanItemSwap(plan: Plan, itemId: string): Plan {
+  const item = findPlanItem(plan, itemId);
   const replacement = findReplacementItem(plan, itemId);
-  if (replacement?.state !== 'suggested') {
+  if (!item || findOpenItem(plan, item.activityId) || replacement?.state !== 'suggested') {
     return plan;
   }
   const items = removeItems(plan.items, (item) => item === replacement);

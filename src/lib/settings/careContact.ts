@@ -2,8 +2,8 @@ import { object, type InferType } from 'yup';
 
 import { createTextField } from '../schema/fields';
 
-/** Spaces, brackets, dots, slashes, dashes, and the direction marks that contact apps copy. */
-const SEPARATOR_PATTERN = /[\s()[\]./\u2010-\u2015\u200E\u200F\u202A-\u202E\u2066-\u2069-]/g;
+/** Spaces, brackets, dots, dashes, and the direction marks that contact apps copy. */
+const SEPARATOR_PATTERN = /[\s()[\].\u2010-\u2015\u200E\u200F\u202A-\u202E\u2066-\u2069-]/g;
 
 /** Returns the characters to dial. A comma is the dialler's pause before an extension. */
 export function toDialString(phoneNumber: string): string {

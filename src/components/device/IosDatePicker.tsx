@@ -1,38 +1,15 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import DateTimePicker from '@react-native-community/datetimepicker';
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { DatePickerSheet } from '@/components/form/DatePickerSheet';
 import { useDisplay } from '@/components/theme/DisplayProvider';
 import { toCalendarDate } from '@/lib/dates/calendarDate';
 import type { DatePickerProps } from '@/lib/services';
 
-function AndroidDatePicker({
-  initialDate,
-  minimumDate,
-  maximumDate,
-  onSelect,
-  onCancel,
-}: DatePickerProps): null {
-  const openDialog = useEffectEvent(() => {
-    DateTimePickerAndroid.open({
-      mode: 'date',
-      value: parseISO(initialDate),
-      minimumDate: parseISO(minimumDate),
-      maximumDate: endOfDay(parseISO(maximumDate)),
-      onValueChange: (_event, date) => onSelect(toCalendarDate(date)),
-      onDismiss: onCancel,
-      onError: onCancel,
-    });
-  });
-
-  useEffect(() => openDialog(), []);
-  return null;
-}
-
-function IosDatePicker({
+export function IosDatePicker({
   title,
   initialDate,
   minimumDate,
@@ -63,8 +40,6 @@ function IosDatePicker({
     </DatePickerSheet>
   );
 }
-
-export const DeviceDatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
 
 const styles = StyleSheet.create({
   calendar: { alignSelf: 'center' },
