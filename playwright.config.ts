@@ -2,16 +2,15 @@ import { defineConfig } from '@playwright/test';
 
 import { getChromiumOptions } from './scripts/chromium';
 
-const PREVIEW_PORT = 4173;
-
 export default defineConfig({
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'dot',
   use: {
-    baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,
+    baseURL: process.env.PREVIEW_URL,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'UTC',
@@ -22,9 +21,5 @@ export default defineConfig({
     { name: 'e2e', testDir: 'e2e' },
     { name: 'screenshots', testDir: 'scripts/screenshots', testMatch: 'capture*.ts' },
   ],
-  webServer: {
-    command: `serve dev/dist --single --no-clipboard --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
-    port: PREVIEW_PORT,
-    env: { NO_UPDATE_CHECK: '1' },
-  },
+  globalSetup: './e2e/servePreview.ts',
 });

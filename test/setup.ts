@@ -1,5 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));

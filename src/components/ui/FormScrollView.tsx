@@ -44,6 +44,7 @@ export function FormScrollView({ children }: Props): ReactNode {
   return (
     <ScrollView
       ref={scrollRef}
+      tabIndex={0}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       onLayout={(event) => {

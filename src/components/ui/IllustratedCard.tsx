@@ -30,7 +30,7 @@ export function IllustratedCard({
       {artwork}
       <View style={[styles.body, isLargeText && styles.narrowPadding]}>
         <View>
-          <AppText variant={titleVariant} role="heading" isCentered>
+          <AppText variant={titleVariant} role="heading" aria-level={1} isCentered>
             {title}
           </AppText>
           {description ? (

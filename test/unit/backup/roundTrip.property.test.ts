@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ACTIVITY_CATEGORIES } from '@/lib/activity/schema';
 import { selectBackupCollections } from '@/lib/backup/backupFile';

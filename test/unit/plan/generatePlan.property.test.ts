@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { STARTER_ACTIVITIES } from '@/lib/activity/catalog';
 import { ACTIVITY_CATEGORIES } from '@/lib/activity/schema';
@@ -21,14 +21,12 @@ const contextArbitrary = fc
       maxMinutes: fc.integer({ min: 5, max: 60 }),
       hiddenActivityIds: fc.subarray(STARTER_IDS),
     }),
-    earlierPlans: fc
-      .subarray(STARTER_IDS, { maxLength: 5 })
-      .map((ids) => [
-        buildPlan({
-          date: '2027-03-08',
-          items: ids.map((activityId) => buildPlanItem({ activityId })),
-        }),
-      ]),
+    earlierPlans: fc.subarray(STARTER_IDS, { maxLength: 5 }).map((ids) => [
+      buildPlan({
+        date: '2027-03-08',
+        items: ids.map((activityId) => buildPlanItem({ activityId })),
+      }),
+    ]),
   })
   .map(buildPlanContext);
 

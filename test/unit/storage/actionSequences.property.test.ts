@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { STARTER_ACTIVITIES } from '@/lib/activity/catalog';
 import { findByDate } from '@/lib/arrays';
