@@ -20,6 +20,13 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e' },
     { name: 'screenshots', testDir: 'scripts/screenshots', testMatch: 'capture*.ts' },
+    {
+      name: 'benchmark',
+      testDir: 'scripts/benchmark',
+      testMatch: 'runBenchmark.ts',
+      timeout: 0,
+      use: { timezoneId: Intl.DateTimeFormat().resolvedOptions().timeZone },
+    },
   ],
   globalSetup: './e2e/servePreview.ts',
 });
