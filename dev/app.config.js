@@ -1,15 +1,11 @@
 const { expo } = require('../app.json');
 
-const { name, slug, version, scheme, orientation, userInterfaceStyle, platforms } = expo;
+// The native sections hold paths relative to the repository root, and Expo Go does not use them.
+const { icon, ios, android, plugins, ...sharedConfig } = expo;
 
 module.exports = {
-  name,
-  slug,
-  version,
-  scheme,
-  orientation,
-  userInterfaceStyle,
-  platforms: [...platforms, 'web'],
-  plugins: expo.plugins.filter((plugin) => plugin[0] === 'expo-router'),
+  ...sharedConfig,
+  platforms: [...expo.platforms, 'web'],
+  plugins: plugins.filter(([name]) => name === 'expo-router'),
   web: { output: 'single', lang: 'en-GB' },
 };

@@ -3,6 +3,7 @@ import { createDeviceServices } from '@/createDeviceServices';
 import type { Services } from '@/lib/services';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { createBrowserServices } from './browser/createBrowserServices';
 import { simulateFontScale } from './browser/simulateFontScale';
@@ -28,6 +29,8 @@ async function startBrowserPreview(): Promise<void> {
   if (fontScale) {
     simulateFontScale(fontScale);
   }
+  // Detaches inactive tabs, as on a phone. Otherwise they stay focusable behind the active one.
+  enableScreens();
   startApp(services);
 }
 

@@ -81,3 +81,17 @@ for (const path of [
     }).toPass();
   });
 }
+
+test('the second tap of a slow double tap on Save does not reach the tab bar', async ({ page }) => {
+  await page.goto('/reflection?fixture=empty');
+  await clickControl(page, 'radio', 'Calm');
+  // A stopped clock keeps the taps within the double-tap interval on a slow machine.
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await page
+    .getByRole('button', { name: 'Save reflection' })
+    .dblclick({ delay: 100, position: { x: 140, y: 28 } });
+  await page.clock.resume();
+
+  await expect(page.getByRole('tab', { name: 'Today' })).toHaveAttribute('aria-selected', 'true');
+});

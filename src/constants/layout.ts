@@ -8,3 +8,6 @@ export const TARGET_SIZE = { regular: 48, large: 56 } as const;
 export const MAX_CONTENT_WIDTH = 600;
 
 export const TRANSITION_DURATION_MS = 200;
+
+/** Only the header and tab bar have a shadow; shadows on scrolling cards slow Android down. */
+export const BAR_SHADOW = '0 2px 8px rgba(26, 35, 51, 0.08)';

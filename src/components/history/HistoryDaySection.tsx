@@ -27,7 +27,7 @@ export const HistoryDaySection = memo(function HistoryDaySection({
         {sortDayItems(day.items).map((item) => (
           <HistoryRow
             key={`${item.type}/${item.record.id}`}
-            item={item}
+            {...item}
             onRequestDelete={onRequestDelete}
           />
         ))}

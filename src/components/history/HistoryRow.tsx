@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { LinkRow } from '@/components/ui/LinkRow';
 import type { HistoryItem } from '@/lib/history/historyItems';
@@ -7,9 +7,9 @@ import type { HistoryItem } from '@/lib/history/historyItems';
 import { SwipeableLinkRow } from './SwipeableLinkRow';
 import { useHistoryRowContent } from './useHistoryRowContent';
 
-type Props = { item: HistoryItem; onRequestDelete: (item: HistoryItem) => void };
+type Props = HistoryItem & { onRequestDelete: (item: HistoryItem) => void };
 
-export function HistoryRow({ item, onRequestDelete }: Props): ReactNode {
+export const HistoryRow = memo(function HistoryRow({ onRequestDelete, ...item }: Props): ReactNode {
   const content = useHistoryRowContent(item);
 
   function openRecord(): void {
@@ -25,4 +25,4 @@ export function HistoryRow({ item, onRequestDelete }: Props): ReactNode {
   return (
     <SwipeableLinkRow {...content} onPress={openRecord} onSwipe={() => onRequestDelete(item)} />
   );
-}
+});

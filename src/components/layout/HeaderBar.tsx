@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
-import { RADII, SPACING } from '@/constants/layout';
+import { BAR_SHADOW, RADII, SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 
 type Props = { title: string; subtitle?: string; leading?: ReactNode; trailing?: ReactNode };
@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs + 2,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.bar,
+    boxShadow: BAR_SHADOW,
   },
   titles: { flex: 1 },
   leadingPadding: { paddingLeft: SPACING.md },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
@@ -8,7 +8,10 @@ import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { useFooterPlacement } from './useFooterPlacement';
 
 type Props<Item> = ScreenFrameProps &
-  Required<Pick<FlatListProps<Item>, 'data' | 'renderItem' | 'keyExtractor'>> & {
+  Required<Pick<FlatListProps<Item>, 'renderItem' | 'keyExtractor'>> & {
+    data: readonly Item[];
+    /** When it changes, the first frame renders one batch instead of updating every mounted row. */
+    filterKey: string;
     /** About how many items fill the screen. */
     batchSize: number;
   };
@@ -21,10 +24,13 @@ export function ListScreenLayout<Item>({
   eventName,
   header,
   footer,
+  data,
+  filterKey,
   batchSize,
   children,
   ...listProps
 }: Props<Item>): ReactNode {
+  const hasFilterChanged = useDeferredValue(filterKey) !== filterKey;
   const columnStyle = useColumnStyle();
   const { pinnedFooter, scrollingFooter } = useFooterPlacement(footer);
 
@@ -32,6 +38,7 @@ export function ListScreenLayout<Item>({
     <ScreenFrame eventName={eventName} header={header} footer={pinnedFooter}>
       <FlatList
         {...listProps}
+        data={hasFilterChanged ? data.slice(0, batchSize) : data}
         initialNumToRender={batchSize}
         maxToRenderPerBatch={batchSize}
         windowSize={WINDOW_SIZE}

@@ -5,7 +5,7 @@ import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
 import { useDisplay } from '@/components/theme/DisplayProvider';
 import { TRANSITION_DURATION_MS } from '@/constants/layout';
 
-type Props = { effect: keyof typeof KEYFRAMES; style?: StyleProp<ViewStyle>; children: ReactNode };
+type Props = { effect: keyof typeof KEYFRAMES; style?: StyleProp<ViewStyle>; children?: ReactNode };
 
 const KEYFRAMES = {
   fade: { from: { opacity: 0.2 }, to: { opacity: 1 } },

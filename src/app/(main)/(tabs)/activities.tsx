@@ -43,7 +43,8 @@ export default function LibraryRoute(): ReactNode {
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const { query, categories, energyLevels } = filter;
   const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS, { leading: true });
-  const items = filterLibrary(library, { ...filter, query: debouncedQuery });
+  const appliedFilter = { ...filter, query: debouncedQuery };
+  const items = filterLibrary(library, appliedFilter);
   const isFiltered = query !== '' || categories.length > 0 || energyLevels.length > 0;
 
   function updateChips(changes: Partial<LibraryFilter>): void {
@@ -61,6 +62,7 @@ export default function LibraryRoute(): ReactNode {
         />
       }
       data={items}
+      filterKey={JSON.stringify(appliedFilter)}
       batchSize={7}
       keyExtractor={({ activity }) => activity.id}
       renderItem={({ item, index }) => (

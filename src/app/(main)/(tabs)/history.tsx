@@ -45,6 +45,7 @@ export default function HistoryRoute(): ReactNode {
         eventName="screen_history"
         header={<TabHeader title="History" />}
         data={days}
+        filterKey={JSON.stringify(filter)}
         batchSize={isFiltered ? 5 : 2}
         keyExtractor={(day) => day.date}
         renderItem={({ item }) => (

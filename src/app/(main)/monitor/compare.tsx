@@ -41,7 +41,8 @@ export default function CompareRoute(): ReactNode {
       eventName="screen_compare"
       header={<StackHeader title="Compare" />}
       data={hasError ? [] : ITEM_KEYS}
-      batchSize={2}
+      filterKey={JSON.stringify([periodA?.range, periodB.range])}
+      batchSize={isCustom ? 1 : 2}
       keyExtractor={(itemKey) => itemKey}
       renderItem={({ item }) => (
         <ItemComparisonCard

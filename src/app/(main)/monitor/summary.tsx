@@ -41,6 +41,7 @@ export default function SummaryRoute(): ReactNode {
       header={<StackHeader title="Appointment summary" />}
       footer={summary && <SummaryActions summary={summary} />}
       data={rows}
+      filterKey={JSON.stringify(period.range)}
       batchSize={3}
       keyExtractor={(row) => String(row.key)}
       renderItem={({ item }) => item}

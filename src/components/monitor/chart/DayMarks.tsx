@@ -19,43 +19,49 @@ const MARK_HEIGHT = CHART_HEIGHT - PLOT_INSETS.bottom + 4 - MARK_TOP;
 export function DayMarks({ days, itemKey, width }: Props): ReactNode {
   const { colors } = useDisplay();
   const dayWidth = getDayWidth(width, days.length);
-  const isWide = dayWidth >= MIN_WIDE_DAY_WIDTH;
-  const markWidth = isWide ? Math.min(MAX_MARK_WIDTH, dayWidth * 0.7) : dayWidth;
-  const markStyle = isWide
-    ? { fill: colors.surfaceVariant, stroke: colors.controlOutline, strokeDasharray: '2 3' }
-    : { fill: colors.divider };
-  const positionedDays = days.map((day, index) => ({
-    day,
-    x: PLOT_INSETS.left + (index + 0.5) * dayWidth,
-  }));
+  const markWidth = Math.min(MAX_MARK_WIDTH, dayWidth * 0.8);
 
+  function listDayCenters(isMarked: (day: MonitorDay) => boolean): number[] {
+    return days.flatMap((day, index) =>
+      isMarked(day) ? PLOT_INSETS.left + (index + 0.5) * dayWidth : [],
+    );
+  }
+
+  const missingCenters = listDayCenters((day) => getDayRating(day, itemKey) === null);
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width={width} height={CHART_HEIGHT}>
-        {positionedDays
-          .filter(({ day }) => getDayRating(day, itemKey) === null)
-          .map(({ day, x }) => (
+        {dayWidth < MIN_WIDE_DAY_WIDTH ? (
+          <Path
+            d={missingCenters.map((x) => `M${x} ${MARK_TOP}v${MARK_HEIGHT}`).join('')}
+            stroke={colors.outline}
+            strokeOpacity={0.7}
+            strokeWidth={markWidth}
+          />
+        ) : (
+          missingCenters.map((x) => (
             <Rect
-              key={day.date}
+              key={x}
               testID={`${itemKey}-missing-day`}
               x={x - markWidth / 2}
               y={MARK_TOP}
               width={markWidth}
               height={MARK_HEIGHT}
               rx={markWidth / 4}
-              {...markStyle}
+              fill={colors.surfaceVariant}
+              stroke={colors.controlOutline}
+              strokeDasharray="2 3"
             />
-          ))}
-        {positionedDays
-          .filter(({ day }) => day.isTreatmentDay)
-          .map(({ day, x }) => (
-            <Path
-              key={day.date}
-              testID={`${itemKey}-treatment-day`}
-              d={`M${x} 0l5 5l-5 5l-5-5z`}
-              fill={colors.textPrimary}
-            />
-          ))}
+          ))
+        )}
+        {listDayCenters((day) => day.isTreatmentDay).map((x) => (
+          <Path
+            key={x}
+            testID={`${itemKey}-treatment-day`}
+            d={`M${x} 0l5 5l-5 5l-5-5z`}
+            fill={colors.textPrimary}
+          />
+        ))}
       </Svg>
     </View>
   );

@@ -1,0 +1,17 @@
+import { useSegments } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+/** Blocks touches briefly after a screen opens or closes, so a second tap cannot hit the next screen. */
+export function DoubleTapGuard(): ReactNode {
+  const routePath = useSegments().join('/');
+  const screenKey = routePath.includes('(tabs)') ? '(tabs)' : routePath;
+  const [settledScreenKey] = useDebounce(screenKey, DOUBLE_TAP_INTERVAL_MS);
+
+  return (
+    screenKey !== settledScreenKey && <View collapsable={false} style={StyleSheet.absoluteFill} />
+  );
+}
