@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 type ExportedAsset = { path: string; ext: string };
 
-export type NativeExport = { bundlePath: string; assets: ExportedAsset[] };
+type NativeExport = { bundlePath: string; assets: ExportedAsset[] };
 
 /** Lists the files that `expo export` wrote to `outputDirectory` for `platform`. */
 export function readNativeExport(outputDirectory: string, platform: string): NativeExport {

@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 
 import serveFile from 'serve-handler';
 
-export type StaticServer = { url: string; close: () => void };
+type StaticServer = { url: string; close: () => void };
 
 /** Serves a single-page app from `directory` on a free loopback port. */
 export async function startStaticServer(directory: string): Promise<StaticServer> {

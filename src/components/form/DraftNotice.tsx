@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { ListRow } from '@/components/ui/ListRow';
+import { CardListRow } from '@/components/ui/CardListRow';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 
 type Props = { onDiscard: () => void };
@@ -9,7 +9,7 @@ type Props = { onDiscard: () => void };
 export function DraftNotice({ onDiscard }: Props): ReactNode {
   return (
     <SurfaceCard background="primaryContainer" isFullBleed>
-      <ListRow
+      <CardListRow
         title="Your draft was kept"
         subtitle="It isn't saved yet"
         trailing={

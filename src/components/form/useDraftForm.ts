@@ -28,7 +28,7 @@ type Options<Values extends FieldValues> = {
   describeErrors?: (errors: FieldErrors<Values>) => string | undefined;
 };
 
-export type DraftForm<Values extends FieldValues> = {
+type DraftForm<Values extends FieldValues> = {
   form: UseFormReturn<Values>;
   isDraftRestored: boolean;
   discardDraft: () => void;

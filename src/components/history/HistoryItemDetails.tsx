@@ -4,9 +4,9 @@ import { EnergyBattery } from '@/components/checkIn/EnergyBattery';
 import { RatingReadout } from '@/components/monitor/RatingReadout';
 import { PlanItemRow } from '@/components/plan/PlanItemRow';
 import { AppText } from '@/components/ui/AppText';
+import { CardListRow } from '@/components/ui/CardListRow';
 import { HintText } from '@/components/ui/HintText';
 import { JoinedRows } from '@/components/ui/JoinedRows';
-import { ListRow } from '@/components/ui/ListRow';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { formatClockTime } from '@/lib/dates/dateFormat';
 import type { HistoryItem } from '@/lib/history/historyItems';
@@ -42,23 +42,23 @@ function renderCheckIn({
   return (
     <>
       <JoinedRows>
-        <ListRow
+        <CardListRow
           title="Energy"
           subtitle={formatScore(energy, ENERGY_LABELS)}
           badge={{ icon: 'flash-outline' }}
           trailing={<EnergyBattery energy={energy} />}
         />
-        <ListRow
+        <CardListRow
           title="Sleep quality"
           subtitle={formatScore(sleep, SLEEP_LABELS)}
           badge={{ icon: 'moon-outline' }}
         />
-        <ListRow
+        <CardListRow
           title="Mental clarity"
           subtitle={formatScore(clarity, CLARITY_LABELS)}
           badge={{ icon: 'cloud-outline' }}
         />
-        <ListRow
+        <CardListRow
           title="Symptoms overall"
           subtitle={symptomLoad ? SYMPTOM_LOAD_LABELS[symptomLoad] : NOT_ANSWERED}
           badge={{ icon: 'body-outline' }}
@@ -89,17 +89,17 @@ function renderPlan({ isRestDay, items }: Plan): ReactNode {
 function renderSession(session: ActivitySession): ReactNode {
   return (
     <JoinedRows>
-      <ListRow
+      <CardListRow
         title="How it ended"
         subtitle={SESSION_OUTCOME_LABELS[session.outcome]}
         badge={{ icon: 'flag-outline' }}
       />
-      <ListRow
+      <CardListRow
         title="Time spent"
         subtitle={formatSessionMinutes(session)}
         badge={{ icon: 'hourglass-outline' }}
       />
-      <ListRow
+      <CardListRow
         title="Started"
         subtitle={formatClockTime(session.startedAt)}
         badge={{ icon: 'time-outline' }}

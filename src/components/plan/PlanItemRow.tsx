@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { getActivityBadge } from '@/components/activity/activityIcons';
 import type { AppIconName } from '@/components/ui/AppIcon';
-import { ListRow } from '@/components/ui/ListRow';
+import { CardListRow } from '@/components/ui/CardListRow';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { describeActivity, getActivityTitle } from '@/lib/activity/labels';
 import { PLAN_ITEM_STATE_LABELS } from '@/lib/plan/labels';
@@ -40,7 +40,7 @@ export function PlanItemRow({ item, action, children }: Props): ReactNode {
     return <SwappedItemRow title={title} icon={badge.icon} trailing={statePill} />;
   }
   return (
-    <ListRow
+    <CardListRow
       title={title}
       subtitle={
         action && item.state === 'inProgress'
@@ -52,6 +52,6 @@ export function PlanItemRow({ item, action, children }: Props): ReactNode {
       trailing={action || statePill}
     >
       {children}
-    </ListRow>
+    </CardListRow>
   );
 }

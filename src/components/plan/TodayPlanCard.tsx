@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Landscape } from '@/components/artwork/Landscape';
 import { EnergyBattery } from '@/components/checkIn/EnergyBattery';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { CardListRow } from '@/components/ui/CardListRow';
 import { ContentRow } from '@/components/ui/ContentRow';
 import { DividerLine } from '@/components/ui/DividerLine';
 import { EqualColumns } from '@/components/ui/EqualColumns';
-import { ListRow } from '@/components/ui/ListRow';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/layout';
 import { ENERGY_SUMMARIES, NO_PLAN_MESSAGE } from '@/lib/plan/labels';
@@ -60,7 +60,7 @@ export function TodayPlanCard(): ReactNode {
         period={plan.isRestDay ? 'night' : dayPeriod}
         height={plan.isRestDay ? 200 : 128}
       />
-      <ListRow
+      <CardListRow
         title={TITLE}
         subtitle={describePlan(plan, checkIn)}
         trailing={checkIn && <EnergyBattery energy={checkIn.energy} />}

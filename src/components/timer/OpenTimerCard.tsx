@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { ListRow } from '@/components/ui/ListRow';
+import { CardListRow } from '@/components/ui/CardListRow';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { getActivityTitle } from '@/lib/activity/labels';
 import { useActivity, useTimerStore } from '@/store/hooks';
@@ -17,7 +17,7 @@ export function OpenTimerCard(): ReactNode {
   }
   return (
     <SurfaceCard background="primaryContainer" isFullBleed>
-      <ListRow
+      <CardListRow
         title={timer.runningSince === null ? 'Timer paused' : 'Timer running'}
         subtitle={getActivityTitle(activity)}
         trailing={

@@ -5,15 +5,15 @@ import { useDisplay } from '@/components/theme/DisplayProvider';
 
 import { AppIcon } from './AppIcon';
 import { BusyIndicator } from './BusyIndicator';
-import { ListRow, type ListRowProps } from './ListRow';
+import { CardListRow, type CardListRowProps } from './CardListRow';
 import { Touchable } from './Touchable';
 
-type Props = Pick<ListRowProps, 'title' | 'subtitle' | 'badge' | 'railTone'> & {
+type Props = Pick<CardListRowProps, 'title' | 'subtitle' | 'badge' | 'railTone'> & {
   /** While a returned promise is pending, the row is busy and ignores presses. */
   onPress: () => unknown;
 };
 
-/** A `ListRow` that is one button. */
+/** A `CardListRow` that is one button. */
 export function LinkRow({ onPress, ...rowProps }: Props): ReactNode {
   const { isLargeText } = useDisplay();
   const { isPending, runAction } = usePendingAction();
@@ -24,7 +24,10 @@ export function LinkRow({ onPress, ...rowProps }: Props): ReactNode {
 
   return (
     <Touchable label={label} onPress={() => runAction(onPress)} isBusy={isPending}>
-      <ListRow {...rowProps} trailing={isPending ? <BusyIndicator color="primary" /> : chevron} />
+      <CardListRow
+        {...rowProps}
+        trailing={isPending ? <BusyIndicator color="primary" /> : chevron}
+      />
     </Touchable>
   );
 }

@@ -5,7 +5,7 @@ import { useDisplay } from '@/components/theme/DisplayProvider';
 import { RADII } from '@/constants/layout';
 
 import { AppIcon } from './AppIcon';
-import { ListRow } from './ListRow';
+import { CardListRow } from './CardListRow';
 import { SelectionControl } from './SelectionControl';
 
 type Props = {
@@ -27,7 +27,7 @@ export function SwitchRow({ title, subtitle, value, onChange }: Props): ReactNod
       isChecked={value}
       onPress={() => onChange(!value)}
     >
-      <ListRow
+      <CardListRow
         title={title}
         subtitle={subtitle}
         trailing={

@@ -15,7 +15,7 @@ import { sessionSchema } from '../timer/schema';
 
 export type JsonObject = Record<string, unknown>;
 
-export type CollectionRule = {
+type CollectionRule = {
   /** The schema of one record. */
   schema: Schema;
   isList: boolean;

@@ -24,6 +24,7 @@ const FAULTS_BY_ERROR_TYPE: Record<string, string> = {
   nullable: 'has a part missing',
   required: 'has a part missing',
   existingDate: "has a date that doesn't exist",
+  matches: "has a date or title that can't be read",
   maxLength: 'has text that is too long',
   oneOf: 'has a value out of range',
   min: 'has a value out of range',

@@ -4,7 +4,7 @@ import { getTrailingRange, mergeConsecutiveDates, type CalendarRange } from '../
 export type RangePreset =
   'last7Days' | 'last14Days' | 'last21Days' | 'sinceLastTreatment' | 'previousCycle';
 
-export type PresetRanges = Partial<Record<RangePreset, CalendarRange>>;
+type PresetRanges = Partial<Record<RangePreset, CalendarRange>>;
 
 /** Consecutive treatment days are one treatment, which starts on the first of them. */
 function getTreatmentRanges(treatmentDates: CalendarDate[], today: CalendarDate): PresetRanges {

@@ -6,9 +6,9 @@ import { useSaveAttempt } from '@/components/hooks/useSaveAttempt';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { CardListRow } from '@/components/ui/CardListRow';
 import { IllustratedCard } from '@/components/ui/IllustratedCard';
 import { JoinedRows } from '@/components/ui/JoinedRows';
-import { ListRow } from '@/components/ui/ListRow';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { formatLongDate } from '@/lib/dates/dateFormat';
 import { useCurrentDate, useMonitorStore, useSnackbarStore } from '@/store/hooks';
@@ -68,7 +68,7 @@ export default function TreatmentDaysRoute(): ReactNode {
           {descendingDates.map((date) => {
             const dateText = formatLongDate(date, today);
             return (
-              <ListRow
+              <CardListRow
                 key={date}
                 title={dateText}
                 trailing={

@@ -10,9 +10,9 @@ import { AppearanceCard } from '@/components/settings/AppearanceCard';
 import { StorageNotice } from '@/components/storage/StorageNotice';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
+import { CardListRow } from '@/components/ui/CardListRow';
 import { JoinedRows } from '@/components/ui/JoinedRows';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { ACTIVITY_CATEGORY_LABELS } from '@/lib/activity/labels';
@@ -40,7 +40,7 @@ export default function SettingsRoute(): ReactNode {
       <StorageNotice />
       {settings.setupDeferred && (
         <SurfaceCard background="primaryContainer" isFullBleed>
-          <ListRow
+          <CardListRow
             title="Make plans your own"
             subtitle="Two quick choices"
             trailing={<ActionButton label="Finish setup" isCompact onPress={openPreferences} />}

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { CardListRow } from '@/components/ui/CardListRow';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { ListRow } from '@/components/ui/ListRow';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/layout';
 import { formatLongDate } from '@/lib/dates/dateFormat';
@@ -24,7 +24,7 @@ export function LatestEntryCard(): ReactNode {
   if (!entry) {
     return (
       <SurfaceCard isFullBleed>
-        <ListRow
+        <CardListRow
           title="No entries yet"
           subtitle="Log a day whenever you like. One rating or a note is enough."
           badge={{ icon: 'clipboard-outline', tone: 'monitor' }}

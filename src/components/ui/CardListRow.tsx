@@ -7,14 +7,14 @@ import { SPACING, TARGET_SIZE } from '@/constants/layout';
 
 import { ContentRow, type ContentRowProps } from './ContentRow';
 
-export type ListRowProps = ContentRowProps & {
+export type CardListRowProps = ContentRowProps & {
   /** The colour of a strip along the left edge. */
   railTone?: ColorTone;
   /** Rendered below the row, inside the rail. */
   children?: ReactNode;
 };
 
-export function ListRow({ railTone, children, ...contentProps }: ListRowProps): ReactNode {
+export function CardListRow({ railTone, children, ...contentProps }: CardListRowProps): ReactNode {
   const { colors, isLargeText } = useDisplay();
 
   return (
