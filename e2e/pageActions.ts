@@ -46,3 +46,16 @@ export async function pickFile(
     buffer: Buffer.from(text),
   });
 }
+
+const STABILITY_INTERVAL_MS = 250;
+
+/** Waits until deferred fields and virtualized lists have stopped changing the document. */
+export async function waitUntilRendered(page: Page): Promise<void> {
+  let previousContent;
+  let content = await page.content();
+  while (content !== previousContent) {
+    await page.waitForTimeout(STABILITY_INTERVAL_MS);
+    previousContent = content;
+    content = await page.content();
+  }
+}

@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { getStorageKey, type CollectionName, type Collections } from '@/lib/storage/collections';
 
+import { waitUntilRendered } from '../pageActions';
+
 export const SCENARIO_DATE = '2027-03-09';
 
 /** One state of one screen. The screenshots and the accessibility tests open each of them. */
@@ -46,4 +48,5 @@ export async function openScenario(page: Page, scenario: Scenario, fontScale = 1
   await page.goto(`${scenario.url}${scenario.url.includes('?') ? '&' : '?'}fontScale=${fontScale}`);
   await page.getByRole('heading').first().waitFor();
   await scenario.interact?.(page);
+  await waitUntilRendered(page);
 }

@@ -1,13 +1,11 @@
 import { test, type Page } from '@playwright/test';
 
+import { waitUntilRendered } from '../../e2e/pageActions';
 import { ALL_SCENARIOS } from '../../e2e/scenarios/allScenarios';
 import { DISPLAY_VARIANTS, openScenario } from '../../e2e/scenarios/scenario';
 
 /** The last image of a longer screen skips to its end. */
 const MAX_IMAGE_COUNT = 5;
-
-/** Lets deferred rows and virtualized lists render. */
-const RENDER_DELAY_MS = 300;
 
 /** Scrolls the open sheet, or else the screen. Returns false when it is already at its end. */
 function scrollDown(page: Page, isLastImage: boolean): Promise<boolean> {
@@ -37,7 +35,7 @@ for (const { name, colorScheme, viewport, fontScale } of DISPLAY_VARIANTS) {
         let imageCount = 0;
         do {
           imageCount += 1;
-          await page.waitForTimeout(RENDER_DELAY_MS);
+          await waitUntilRendered(page);
           await page.screenshot({ path: `screenshots/${name}/${scenario.name}.${imageCount}.png` });
         } while (
           imageCount < MAX_IMAGE_COUNT &&

@@ -2,14 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useDisplay } from '@/components/theme/DisplayProvider';
-import { Touchable } from '@/components/ui/Touchable';
 import { SPACING, TARGET_SIZE } from '@/constants/layout';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
-import { formatLongDate } from '@/lib/dates/dateFormat';
 import type { MonitorDay } from '@/lib/monitor/period';
-import { useCurrentDate } from '@/store/hooks';
 
-import { WeekDayTile } from './WeekDayTile';
+import { WeekDayButton } from './WeekDayButton';
 
 type Props = {
   days: MonitorDay[];
@@ -20,14 +17,9 @@ type Props = {
 
 const SINGLE_ROW_WIDTH = 7 * TARGET_SIZE.regular;
 
-function describeDay({ date, entry, isTreatmentDay }: MonitorDay, today: CalendarDate): string {
-  return `${formatLongDate(date, today)}, ${entry ? 'recorded' : 'not recorded'}${isTreatmentDay ? ', treatment day' : ''}`;
-}
-
 export function WeekDayStrip({ days, selectedDate, onPress }: Props): ReactNode {
   const { isLargeText } = useDisplay();
   const { width } = useWindowDimensions();
-  const today = useCurrentDate();
   const fitsOneRow = !isLargeText && width - 2 * SPACING.md >= SINGLE_ROW_WIDTH;
 
   return (
@@ -37,16 +29,15 @@ export function WeekDayStrip({ days, selectedDate, onPress }: Props): ReactNode 
       style={fitsOneRow ? styles.singleRow : styles.wrappedRows}
     >
       {days.map((day) => (
-        <Touchable
+        <WeekDayButton
           key={day.date}
-          role={selectedDate ? 'radio' : 'button'}
-          label={describeDay(day, today)}
+          date={day.date}
+          isRecorded={day.entry !== undefined}
+          isTreatmentDay={day.isTreatmentDay}
           isChecked={selectedDate ? day.date === selectedDate : undefined}
-          onPress={() => onPress(day.date)}
+          onPress={onPress}
           style={fitsOneRow ? styles.singleRowDay : styles.wrappedDay}
-        >
-          <WeekDayTile day={day} isSelected={day.date === selectedDate} />
-        </Touchable>
+        />
       ))}
     </View>
   );

@@ -1,7 +1,6 @@
 import { useSegments } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
@@ -9,7 +8,12 @@ const DOUBLE_TAP_INTERVAL_MS = 300;
 export function DoubleTapGuard(): ReactNode {
   const routePath = useSegments().join('/');
   const screenKey = routePath.includes('(tabs)') ? '(tabs)' : routePath;
-  const [settledScreenKey] = useDebounce(screenKey, DOUBLE_TAP_INTERVAL_MS);
+  const [settledScreenKey, setSettledScreenKey] = useState(screenKey);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setSettledScreenKey(screenKey), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, [screenKey]);
 
   return (
     screenKey !== settledScreenKey && <View collapsable={false} style={StyleSheet.absoluteFill} />

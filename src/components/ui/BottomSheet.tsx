@@ -47,7 +47,7 @@ export function BottomSheet({ title, description, onClose, children }: Props): R
           effect="slideUp"
           style={[styles.sheet, { backgroundColor: colors.surface }]}
         >
-          <FormScrollView>
+          <FormScrollView style={styles.scrollView}>
             <View
               accessibilityViewIsModal
               onAccessibilityEscape={onClose}
@@ -85,6 +85,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.sheet,
     overflow: 'hidden',
   },
+  // In Yoga, a scroll view's default flexGrow stretches its content-sized parent to full height.
+  scrollView: { flexGrow: 0 },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg + SPACING.xs, paddingTop: SPACING.xl },
   narrowPadding: { paddingHorizontal: SPACING.md },
 });

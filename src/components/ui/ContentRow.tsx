@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: SPACING.md,
+    rowGap: SPACING.xs,
   },
   stack: { alignItems: 'flex-start', gap: SPACING.sm },
   // `trailing` wraps to its own line instead of squeezing the text below this width.

@@ -1,9 +1,16 @@
 import { createContext, useCallback, useContext, useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, ScrollView, TextInput, View, type HostInstance } from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  TextInput,
+  View,
+  type HostInstance,
+  type ViewStyle,
+} from 'react-native';
 
 import { useDisplay } from '@/components/theme/DisplayProvider';
 
-type Props = { children: ReactNode };
+type Props = { style?: ViewStyle; children: ReactNode };
 
 type ScrollIntoView = (target: HostInstance | null) => void;
 
@@ -12,7 +19,7 @@ const LAYOUT_DELAY_MS = 100;
 const ScrollIntoViewContext = createContext<ScrollIntoView>(() => {});
 
 /** A scroll view that keeps the focused field visible when the keyboard opens. */
-export function FormScrollView({ children }: Props): ReactNode {
+export function FormScrollView({ style, children }: Props): ReactNode {
   const { isMotionReduced } = useDisplay();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -44,6 +51,7 @@ export function FormScrollView({ children }: Props): ReactNode {
   return (
     <ScrollView
       ref={scrollRef}
+      style={style}
       tabIndex={0}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"

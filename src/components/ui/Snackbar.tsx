@@ -47,7 +47,10 @@ export function Snackbar({ message: { text, isError, action } }: Props): ReactNo
       ]}
     >
       {isLargeText ? (
-        <ScrollView persistentScrollbar style={{ maxHeight: height * MAX_TEXT_HEIGHT_RATIO }}>
+        <ScrollView
+          persistentScrollbar
+          style={{ flexGrow: 0, maxHeight: height * MAX_TEXT_HEIGHT_RATIO }}
+        >
           {textElement}
         </ScrollView>
       ) : (
