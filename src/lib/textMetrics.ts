@@ -1,7 +1,7 @@
 const LINE_HEIGHT_RATIO = 1.36;
 
 /** Points added per unit of font scale, as in iOS Dynamic Type, where every style grows equally. */
-const MAX_GROWTH_PER_SCALE = 15;
+const MAX_GROWTH_PER_SCALE = 14;
 
 type TextMetrics = { fontSize: number; lineHeight: number };
 

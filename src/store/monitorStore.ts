@@ -68,7 +68,10 @@ export function createMonitorStore({
       database.update(({ questions }) => ({ questions: upsertBy(questions, question, 'id') })),
 
     deleteQuestion: (id) =>
-      database.update(({ questions }) => ({ questions: removeById(questions, id) })),
+      database.update(({ questions, drafts }) => ({
+        questions: removeById(questions, id),
+        drafts: removeDraft(drafts, getDraftKey('question', id)),
+      })),
   };
 
   return createDomainStore(

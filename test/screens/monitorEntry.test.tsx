@@ -63,7 +63,7 @@ it('refuses an entry with neither a rating nor a note', async () => {
 
   await pressButton('Save entry');
 
-  expect(screen.getByText('Add one rating or a note, then save.')).toBeOnTheScreen();
+  expect(screen.getByText('Add a rating or a note first.')).toBeOnTheScreen();
 });
 
 it('stores null for every item of a note-only entry', async () => {

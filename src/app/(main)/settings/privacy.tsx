@@ -27,7 +27,7 @@ const STATEMENTS: { title: string; text: string; badge: IconBadgeProps }[] = [
   },
   {
     title: 'What is sent',
-    text: 'Only the name of a screen or button and the time, with nothing that names you or your phone. With the switch below off, nothing is sent.',
+    text: 'Only the name of a screen or button and the time, with no account or device ID. With the switch below off, nothing is sent.',
     badge: { icon: 'paper-plane-outline', tone: 'mind' },
   },
 ];

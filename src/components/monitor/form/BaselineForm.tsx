@@ -31,8 +31,7 @@ export function BaselineForm({ header, closesOnSave, children }: Props): ReactNo
     saveRecord: (values) => saveBaseline(baselineFormSchema.cast(values)),
     savedMessage: 'Baseline saved',
     closesOnSave,
-    describeErrors: (errors) =>
-      errors.ratings && 'Your baseline needs a rating for all 12 items. Choose 0 for none.',
+    describeErrors: (errors) => errors.ratings && 'Rate all 12 items first. 0 means none.',
   });
 
   return (

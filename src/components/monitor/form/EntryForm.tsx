@@ -30,7 +30,7 @@ export function EntryForm({ date, header, dateSelector }: Props): ReactNode {
     initialValues: getRatingFormValues(entry),
     saveRecord: (values) => saveEntry(date, values),
     savedMessage: 'Entry saved',
-    describeErrors: (errors) => errors.ratings && 'Add one rating or a note, then save.',
+    describeErrors: (errors) => errors.ratings && 'Add a rating or a note first.',
   });
 
   return (

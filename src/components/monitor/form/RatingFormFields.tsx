@@ -1,4 +1,5 @@
-import { Fragment, useDeferredValue, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { Fragment, startTransition, useCallback, useState, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
 import { FormTextField } from '@/components/form/FormTextField';
@@ -15,9 +16,10 @@ type Props = { control: Control<RatingFormValues>; prompt: string };
 const [SYMPTOM_GROUP] = ITEM_GROUPS;
 const FIRST_FRAME_GROUPS = [{ ...SYMPTOM_GROUP, itemKeys: SYMPTOM_GROUP.itemKeys.slice(0, 3) }];
 
-/** The 12 ratings and the notes. The first frame renders only the fields that are in view. */
+/** The 12 ratings and the notes. Until the screen has been shown, only the top fields render. */
 export function RatingFormFields({ control, prompt }: Props): ReactNode {
-  const isFirstFrame = useDeferredValue(false, true);
+  const [isFirstFrame, setIsFirstFrame] = useState(true);
+  useFocusEffect(useCallback(() => startTransition(() => setIsFirstFrame(false)), []));
 
   return (
     <>
