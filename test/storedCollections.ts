@@ -25,7 +25,9 @@ export async function loadStoredCollections(storage) {
   return database.getState();
 }
 
-/** Returns the stores without a UI. `getState` merges the state and actions of every domain store. */
+/**
+ * Returns the stores without a UI. `getState` merges the state and actions of every domain store.
+ */
 export async function loadStores(storage, serviceOverrides) {
   const stores = await loadAppStores(createFakeServices({ storage, ...serviceOverrides }));
   const domainStores = Object.values(stores).filter((store) => 'getState' in store);

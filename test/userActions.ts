@@ -57,7 +57,10 @@ export async function openLink(url) {
   await act(async () => router.navigate(url));
 }
 
-/** Moves to the background, sets the clock to the local time `now` without running timeouts, and returns. */
+/**
+ * Moves to the background, sets the clock to the local time `now` without running timeouts, and
+ * returns.
+ */
 export async function resumeAppAt(services, now) {
   await act(async () => services.lifecycle.emitChange());
   jest.setSystemTime(new Date(now));

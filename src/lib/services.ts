@@ -23,7 +23,9 @@ export type TextFile = { fileName: string; text: string };
 export type FileSharing = {
   /** Opens the share sheet with a JSON file. Also resolves when the user cancels. */
   shareFile: (file: TextFile) => Promise<void>;
-  /** Writes a JSON file to a directory that the user picks. Null where the share sheet does that. */
+  /**
+   * Writes a JSON file to a directory that the user picks. Null where the share sheet does that.
+   */
   saveToDirectory: ((file: TextFile) => Promise<'saved' | 'cancelled'>) | null;
   /** Deletes the cached copies of shared and picked files. */
   deleteCachedFiles: () => Promise<void>;

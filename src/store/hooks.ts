@@ -43,7 +43,9 @@ export const useReflectionStore = createStoreHook((stores) => stores.reflectionS
 export const useSnackbarStore = createStoreHook((stores) => stores.snackbarStore);
 export const useTimerStore = createStoreHook((stores) => stores.timerStore);
 
-/** Omits the analytics transport, so events can only be sent through the toggle in `useAnalytics`. */
+/**
+ * Omits the analytics transport, so events can only be sent through the toggle in `useAnalytics`.
+ */
 export function useServices(): Omit<Services, 'analytics'> {
   return useAppStores().services;
 }

@@ -10,7 +10,9 @@ import { useLandscapeColors } from './useLandscapeColors';
 
 type Props = {
   tone: ColorTone;
-  /** Draws around the origin within a radius of 48. Shapes inherit an outline and a surface fill. */
+  /**
+   * Draws around the origin within a radius of 48. Shapes inherit an outline and a surface fill.
+   */
   renderSubject: (accentColor: string) => ReactNode;
 };
 

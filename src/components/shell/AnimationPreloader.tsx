@@ -4,7 +4,9 @@ import { EnterTransition } from '@/components/ui/EnterTransition';
 
 import { useCanPreload } from './useCanPreload';
 
-/** Evaluates Reanimated after the first frame, instead of during start-up or the first selection. */
+/**
+ * Evaluates Reanimated after the first frame, instead of during start-up or the first selection.
+ */
 export function AnimationPreloader(): ReactNode {
   const canPreload = useCanPreload();
 

@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
-/** Blocks touches briefly after a screen opens or closes, so a second tap cannot hit the next screen. */
+/**
+ * Blocks touches briefly after a screen opens or closes, so a second tap cannot hit the next
+ * screen.
+ */
 export function DoubleTapGuard(): ReactNode {
   const routePath = useSegments().join('/');
   const screenKey = routePath.includes('(tabs)') ? '(tabs)' : routePath;

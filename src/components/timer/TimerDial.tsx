@@ -16,7 +16,9 @@ type Props = { timer: ActivityTimer; badge: IconBadgeProps };
 /** Longer values, from "1:00:00", need smaller digits to fit the dial. */
 const MAX_LARGE_NUMERAL_LENGTH = 5;
 
-/** The accessible name changes once a minute, so a focused screen reader does not speak each second. */
+/**
+ * The accessible name changes once a minute, so a focused screen reader does not speak each second.
+ */
 export function TimerDial({ timer, badge: { icon, tone = 'primary' } }: Props): ReactNode {
   const { colors, isLargeText } = useDisplay();
   const elapsedMs = useElapsedMs(timer);

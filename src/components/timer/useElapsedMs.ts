@@ -7,7 +7,9 @@ import { getElapsedMs } from '@/lib/timer/activityTimer';
 import type { ActivityTimer } from '@/lib/timer/schema';
 import { useServices } from '@/store/hooks';
 
-/** Re-renders on each elapsed second while the screen is focused, and on return to the foreground. */
+/**
+ * Re-renders on each elapsed second while the screen is focused, and on return to the foreground.
+ */
 export function useElapsedMs(timer: ActivityTimer): number {
   const { clock, lifecycle } = useServices();
   const [now, setNow] = useState(clock.getNow);

@@ -21,7 +21,9 @@ function refuseDuplicates(name: BackupCollectionName, noun: string, values: stri
   }
 }
 
-/** Throws a `BackupRefusalError` for a repeated id, or a repeated date where one per day is allowed. */
+/**
+ * Throws a `BackupRefusalError` for a repeated id, or a repeated date where one per day is allowed.
+ */
 export function checkUniqueness(collections: BackupCollections): void {
   for (const name of NAMES_WITH_IDS) {
     refuseDuplicates(

@@ -46,7 +46,10 @@ export async function openAtomicStorage(
     return chunks.length > 0 ? chunks.map((chunk) => chunk.text).join('') : row;
   }
 
-  /** Reuses unchanged chunks. A changed chunk gets a new key, so committed data is never overwritten. */
+  /**
+   * Reuses unchanged chunks. A changed chunk gets a new key, so committed data is never
+   * overwritten.
+   */
   function prepareWrite(key: string, text: string): PreparedWrite {
     const oldChunks = committedChunks.get(key) ?? [];
     const chunks = splitOversizedText(text).map((part, index) => ({

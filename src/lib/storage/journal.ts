@@ -20,7 +20,10 @@ export function writeJournal(storage: KeyValueStorage, journal: Journal): Promis
   return storage.setItem(JOURNAL_KEY, JSON.stringify([...journal]));
 }
 
-/** Copies each row to its key, removes its unreferenced chunks, then removes the journal. Idempotent. */
+/**
+ * Copies each row to its key, removes its unreferenced chunks, then removes the journal.
+ * Idempotent.
+ */
 export async function applyJournal(storage: KeyValueStorage, journal: Journal): Promise<void> {
   const storedKeys = await storage.getAllKeys();
   for (const [key, row] of journal) {

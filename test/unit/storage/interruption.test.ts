@@ -44,7 +44,10 @@ const CHANGES = [
   { name: 'Delete all', applyChange: (state) => state.deleteAllData() },
 ];
 
-/** Runs the change with repeatable ids on a copy of `initialStorage` that dies after `writeCount` writes. */
+/**
+ * Runs the change with repeatable ids on a copy of `initialStorage` that dies after `writeCount`
+ * writes.
+ */
 async function runInterrupted(initialStorage, applyChange, writeCount) {
   const storage = copyStorage(initialStorage);
   let idCount = 0;

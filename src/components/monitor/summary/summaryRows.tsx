@@ -30,7 +30,9 @@ function SummaryRow({ heading, isFirst = false, isLast = false, children }: Prop
   );
 }
 
-/** Returns the document as keyed rows for a virtualized list, because it can hold years of notes. */
+/**
+ * Returns the document as keyed rows for a virtualized list, because it can hold years of notes.
+ */
 export function renderSummaryRows(summary: AppointmentSummary): ReactElement[] {
   return [
     <SummaryRow key="overview" isFirst>
