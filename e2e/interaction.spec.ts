@@ -30,14 +30,26 @@ test('swiping a History row asks before deleting', async ({ page }) => {
   await expect(page).toHaveURL('/history');
 });
 
-test('a double tap on Delete does not confirm the deletion', async ({ page }) => {
-  await page.goto('/activities/sample-call?fixture=typical');
+for (const fontScale of [1, 3.571]) {
+  test(`a double tap on Delete leaves the confirmation open at font scale ${fontScale}`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await page.goto(`/history?fixture=typical&fontScale=${fontScale}`);
+    await page
+      .getByRole('button', { name: /^Plan,/ })
+      .first()
+      .click();
+    const deleteButton = page.getByRole('button', { name: 'Delete check-in and plan' });
+    await deleteButton.hover();
+    await page.clock.pauseAt(Date.now() + 60_000);
 
-  await page.getByRole('button', { name: 'Delete activity' }).dblclick({ delay: 80 });
-  await page.goto('/activities');
+    await deleteButton.dblclick({ delay: 100 });
+    await page.clock.resume();
 
-  await expect(page.getByText('Call Zoë')).toBeVisible();
-});
+    await expect(page.getByRole('dialog', { name: /^Delete this/ })).toBeVisible();
+  });
+}
 
 for (const [reducedMotion, isAnimated] of [
   ['reduce', false],

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { DoubleTapGuard } from '@/components/shell/DoubleTapGuard';
+import { NavigationTapGuard } from '@/components/shell/NavigationTapGuard';
 import { useStackOptions } from '@/components/shell/useStackOptions';
 import { useDisplay } from '@/components/theme/DisplayProvider';
 import { useAppSettingsStore } from '@/store/hooks';
@@ -34,7 +34,7 @@ export default function RootStackLayout(): ReactNode {
           <Stack.Screen name="+not-found" />
         </Stack.Protected>
       </Stack>
-      <DoubleTapGuard />
+      <NavigationTapGuard />
     </ThemeProvider>
   );
 }

@@ -7,6 +7,7 @@ import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/layout';
 import { useSnackbarStore } from '@/store/hooks';
 
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { EnterTransition } from './EnterTransition';
 import { FormScrollView } from './FormScrollView';
 import { Snackbar } from './Snackbar';
@@ -68,6 +69,7 @@ export function BottomSheet({ title, description, onClose, children }: Props): R
             </View>
           </FormScrollView>
         </EnterTransition>
+        <DoubleTapGuard contentKey={title} isActiveOnMount />
       </KeyboardAvoidingView>
     </Modal>
   );

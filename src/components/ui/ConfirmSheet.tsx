@@ -17,10 +17,7 @@ type Props = {
   children?: ReactNode;
 };
 
-/**
- * Asks before a destructive action. Cancel is at the bottom, where the second tap of a double tap
- * on a footer's Delete button lands.
- */
+/** Asks before a destructive action. */
 export function ConfirmSheet({
   title,
   description,

@@ -1,0 +1,18 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+type Props = { contentKey: string; isActiveOnMount?: boolean };
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+/** Covers its parent briefly when `contentKey` changes, so a second tap cannot hit new content. */
+export function DoubleTapGuard({ contentKey, isActiveOnMount }: Props): ReactNode {
+  const [settledKey, setSettledKey] = useState(isActiveOnMount ? null : contentKey);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setSettledKey(contentKey), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, [contentKey]);
+
+  return contentKey !== settledKey && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
