@@ -7,5 +7,6 @@ const productionConfig = require('../metro.config');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
+config.resolver.resolverMainFields = productionConfig.resolver.resolverMainFields;
 
 module.exports = config;
