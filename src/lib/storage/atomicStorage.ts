@@ -8,6 +8,11 @@ export type AtomicStorage = {
   readText: (key: string) => Promise<string | null>;
   /** Stores all of `values` or, when it rejects or the process dies, none of them. */
   writeTexts: (values: { key: string; text: string }[]) => Promise<void>;
+  /**
+   * Moves committed rows out of the journal and removes their old chunks. Never rejects: an
+   * unapplied journal stays readable, and the next call applies it.
+   */
+  checkpointJournal: () => Promise<void>;
 };
 
 type PreparedWrite = { key: string; row: string; chunks: Chunk[]; newChunks: Chunk[] };
@@ -64,14 +69,10 @@ export async function openAtomicStorage(
     };
   }
 
-  /** Never rejects: an unapplied journal stays readable, and the next write applies it. */
-  async function cleanUp(uncommittedChunks: Chunk[]): Promise<void> {
+  async function checkpointJournal(): Promise<void> {
     try {
       await applyJournal(storage, journal);
       journal = new Map();
-      for (const chunk of uncommittedChunks) {
-        await storage.removeItem(chunk.key);
-      }
     } catch {}
   }
 
@@ -87,14 +88,14 @@ export async function openAtomicStorage(
       }
       await writeJournal(storage, nextJournal);
     } catch (error) {
-      await cleanUp(newChunks);
+      await checkpointJournal();
+      await Promise.allSettled(newChunks.map((chunk) => storage.removeItem(chunk.key)));
       throw error;
     }
 
     journal = nextJournal;
     writes.forEach(({ key, chunks }) => committedChunks.set(key, chunks));
-    await cleanUp([]);
   }
 
-  return { readText, writeTexts };
+  return { readText, writeTexts, checkpointJournal };
 }

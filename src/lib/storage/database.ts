@@ -74,6 +74,7 @@ export async function openCollectionDatabase(
       names.map((name) => ({ key: getStorageKey(name), text: JSON.stringify(changes[name]) })),
     );
     publishValues(changes, names);
+    await storage.checkpointJournal();
   }
 
   async function runUpdate(transaction: Transaction): Promise<void> {
