@@ -20,7 +20,8 @@ export function createDeviceServices(): Services {
     appVersion: Constants.expoConfig?.version ?? '',
     storage: AsyncStorage,
     clock: { getNow: () => new Date() },
-    createId: randomUUID,
+    // The wrapper defers evaluating expo-crypto until the first save.
+    createId: () => randomUUID(),
     lifecycle: deviceLifecycle,
     analytics: createHttpAnalyticsTransport(process.env.EXPO_PUBLIC_ANALYTICS_URL),
     sharing: createDeviceSharing(Platform.OS),

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
@@ -8,6 +8,7 @@ import { TODAY } from './builders';
 import { createFakeServices } from './fakes/services';
 import { copyStorage } from './fakes/storage';
 import { createSeededStorage, loadStoredCollections } from './storedCollections';
+import { advanceOneFrame, advanceTime } from './userActions';
 
 /**
  * Launches the real routes on fake services and waits for loading to end.
@@ -32,7 +33,8 @@ export async function renderApp({
     initialUrl,
     wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
   });
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime(0);
+  await advanceOneFrame();
 
   return {
     services,

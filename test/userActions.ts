@@ -1,13 +1,20 @@
 import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+const FRAME_DURATION_MS = 17;
+
 export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export function advanceOneFrame() {
+  return advanceTime(FRAME_DURATION_MS);
 }
 
 export async function pressControl(role, name, container = screen) {
   await userEvent.press(container.getByRole(role, { name }));
   await advanceTime(0);
+  await advanceOneFrame();
 }
 
 export function pressButton(name) {

@@ -1,17 +1,39 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { NavigationTapGuard } from '@/components/shell/NavigationTapGuard';
-import { useStackOptions } from '@/components/shell/useStackOptions';
+import { NavigationTapGuard } from '@/components/navigation/NavigationTapGuard';
 import { useDisplay } from '@/components/theme/DisplayProvider';
 import { useAppSettingsStore } from '@/store/hooks';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/shell/ErrorScreen';
 
+/** Every route but the two first-run ones. `Stack.Protected` guards only the routes it lists. */
+const MAIN_ROUTE_NAMES = [
+  '(tabs)',
+  'activities/[id]',
+  'activities/edit',
+  'activities/new',
+  'check-in',
+  'history/record',
+  'monitor/baseline',
+  'monitor/compare',
+  'monitor/entry',
+  'monitor/question',
+  'monitor/summary',
+  'monitor/treatment-days',
+  'plan',
+  'reflection',
+  'settings/contact',
+  'settings/index',
+  'settings/preferences',
+  'settings/privacy',
+  'timer',
+  '+not-found',
+];
+
 /** Exactly one guard is true at a time, so no link or Back press leaves the first-run order. */
 export default function RootStackLayout(): ReactNode {
-  const { colors, isDark } = useDisplay();
-  const stackOptions = useStackOptions();
+  const { colors, isDark, isMotionReduced } = useDisplay();
   const isSafetyAcknowledged = useAppSettingsStore(
     (state) => state.settings.safetyAcknowledgedAt !== null,
   );
@@ -22,7 +44,9 @@ export default function RootStackLayout(): ReactNode {
     <ThemeProvider
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
-      <Stack screenOptions={stackOptions}>
+      <Stack
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      >
         <Stack.Protected guard={!isSafetyAcknowledged}>
           <Stack.Screen name="welcome" />
         </Stack.Protected>
@@ -30,8 +54,9 @@ export default function RootStackLayout(): ReactNode {
           <Stack.Screen name="setup" />
         </Stack.Protected>
         <Stack.Protected guard={isSafetyAcknowledged && hasSeenSetup}>
-          <Stack.Screen name="(main)" />
-          <Stack.Screen name="+not-found" />
+          {MAIN_ROUTE_NAMES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
         </Stack.Protected>
       </Stack>
       <NavigationTapGuard />

@@ -24,12 +24,16 @@ export function createActivityStore({
   const actions: Actions = {
     saveActivity: async (id, values) => {
       const updatedAt = services.clock.getNow().toISOString();
-      await database.update(({ activities }) => {
-        const createdAt = findById(activities, id)?.createdAt ?? updatedAt;
+      await database.update(({ activities, drafts }) => {
+        const existingActivity = findById(activities, id);
+        const createdAt = existingActivity?.createdAt ?? updatedAt;
         const title = values.title.trim();
         const steps = values.steps.map((step) => step.trim()).filter((step) => step !== '');
         const activity = { id, ...values, title, steps, isStarter: false, createdAt, updatedAt };
-        return { activities: upsertBy(activities, activity, 'id') };
+        return {
+          activities: upsertBy(activities, activity, 'id'),
+          drafts: removeDraft(drafts, getDraftKey('activity', existingActivity?.id)),
+        };
       });
       analytics.track('save_activity');
     },

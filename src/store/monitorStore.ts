@@ -1,4 +1,4 @@
-import { findByDate, removeById, upsertBy } from '@/lib/arrays';
+import { findByDate, findById, removeById, upsertBy } from '@/lib/arrays';
 import { toCalendarDate, type CalendarDate } from '@/lib/dates/calendarDate';
 import { getDraftKey, removeDraft } from '@/lib/draft/drafts';
 import type { AppointmentQuestion, MonitorBaseline, MonitorEntry } from '@/lib/monitor/schema';
@@ -32,20 +32,26 @@ export function createMonitorStore({
       const now = clock.getNow();
       const timestamp = now.toISOString();
       const date = toCalendarDate(now);
-      await database.update(({ baseline }) => {
+      await database.update(({ baseline, drafts }) => {
         const metadata = baseline
           ? { ...baseline, updatedAt: timestamp, updatedDate: date }
           : { id: createId(), createdAt: timestamp, date, updatedAt: null, updatedDate: null };
-        return { baseline: { ...metadata, ratings, notes } };
+        return {
+          baseline: { ...metadata, ratings, notes },
+          drafts: removeDraft(drafts, getDraftKey('baseline')),
+        };
       });
       analytics.track('save_baseline');
     },
 
     saveEntry: async (date, { ratings, notes }) => {
-      await database.update(({ monitorEntries }) => {
+      await database.update(({ monitorEntries, drafts }) => {
         const id = findByDate(monitorEntries, date)?.id ?? createId();
         const entry = { id, date, ratings, notes, updatedAt: clock.getNow().toISOString() };
-        return { monitorEntries: upsertBy(monitorEntries, entry, 'date') };
+        return {
+          monitorEntries: upsertBy(monitorEntries, entry, 'date'),
+          drafts: removeDraft(drafts, getDraftKey('monitorEntry', date)),
+        };
       });
       analytics.track('save_monitor_entry');
     },
@@ -65,7 +71,10 @@ export function createMonitorStore({
       }),
 
     saveQuestion: (question) =>
-      database.update(({ questions }) => ({ questions: upsertBy(questions, question, 'id') })),
+      database.update(({ questions, drafts }) => ({
+        questions: upsertBy(questions, question, 'id'),
+        drafts: removeDraft(drafts, getDraftKey('question', findById(questions, question.id)?.id)),
+      })),
 
     deleteQuestion: (id) =>
       database.update(({ questions, drafts }) => ({

@@ -19,13 +19,17 @@ export function createReflectionStore({
 }: StoreDependencies): ReflectionStore {
   const actions: Actions = {
     saveReflection: async (id, values) => {
-      await database.update(({ reflections, plans }) => {
-        const metadata = findById(reflections, id) ?? {
+      await database.update(({ reflections, plans, drafts }) => {
+        const existingReflection = findById(reflections, id);
+        const metadata = existingReflection ?? {
           id,
           planId: findByDate(plans, values.date)?.id ?? null,
           createdAt: services.clock.getNow().toISOString(),
         };
-        return { reflections: upsertBy(reflections, { ...metadata, ...values }, 'id') };
+        return {
+          reflections: upsertBy(reflections, { ...metadata, ...values }, 'id'),
+          drafts: removeDraft(drafts, getDraftKey('reflection', existingReflection?.id)),
+        };
       });
       analytics.track('save_reflection');
     },

@@ -11,8 +11,8 @@ type Actions = {
   savePlanPreferences: (preferences: PlanPreferences) => Promise<void>;
   setAppearance: (appearance: AppearanceSetting) => Promise<void>;
   setAnalyticsEnabled: (analyticsEnabled: boolean) => Promise<void>;
-  saveCareContact: (careContact: CareContact) => Promise<void>;
-  deleteCareContact: () => Promise<void>;
+  /** Null deletes the contact. */
+  setCareContact: (careContact: CareContact | null) => Promise<void>;
 };
 
 export type AppSettingsStore = DomainStore<'settings' | 'careContact', Actions>;
@@ -44,10 +44,9 @@ export function createSettingsStore({
       analytics.track('change_appearance');
     },
     setAnalyticsEnabled: (analyticsEnabled) => updateSettings({ analyticsEnabled }),
-    saveCareContact: (careContact) => database.update(() => ({ careContact })),
-    deleteCareContact: () =>
+    setCareContact: (careContact) =>
       database.update(({ drafts }) => ({
-        careContact: null,
+        careContact,
         drafts: removeDraft(drafts, getDraftKey('careContact')),
       })),
   };

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildBaseline } from '../builders';
+import { buildActivity, buildBaseline, buildReflection } from '../builders';
 import { renderApp } from '../renderApp';
 import {
   advanceTime,
@@ -56,31 +56,62 @@ describe.each([
     expectInputPresent();
   });
 
-  it('stays in the open form when saving fails', async () => {
-    const { services } = await fillForm();
-    services.storage.faults.remainingWriteCount = 0;
+  describe('when saving fails', () => {
+    async function saveWithWriteFailure() {
+      const app = await fillForm();
+      jest.spyOn(app.services.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+      await pressButton(/^Save /);
+      return app;
+    }
 
-    await pressButton(/^Save /);
+    it('is reported as not saved', async () => {
+      await saveWithWriteFailure();
 
-    expect(screen.getByText(/^That wasn't saved/)).toBeOnTheScreen();
-    expectInputPresent();
+      expect(screen.getByText(/^That wasn't saved/)).toBeOnTheScreen();
+    });
+
+    it('stays in the open form', async () => {
+      await saveWithWriteFailure();
+
+      expectInputPresent();
+    });
+
+    it('survives process death', async () => {
+      const { restartApp } = await saveWithWriteFailure();
+
+      await restartApp({ initialUrl: url });
+
+      expectInputPresent();
+    });
   });
 
-  it('is gone after Discard', async () => {
-    const { loadStored } = await fillForm();
-    await pressButton('Back');
-    await openLink(url);
+  describe('after Discard', () => {
+    async function discardDraft() {
+      const app = await fillForm();
+      await pressButton('Back');
+      await openLink(url);
+      await pressButton('Discard draft');
+      await advanceTime(500);
+      return app;
+    }
 
-    await pressButton('Discard draft');
-    await advanceTime(500);
+    it('is removed from the form', async () => {
+      await discardDraft();
 
-    expect(screen.getByLabelText(field)).toHaveDisplayValue('');
-    expect(screen.getByRole('radio', { name: radio })).not.toBeChecked();
-    expect((await loadStored()).drafts).toEqual([]);
+      expect(screen.getByLabelText(field)).toHaveDisplayValue('');
+      expect(screen.getByRole('radio', { name: radio })).not.toBeChecked();
+    });
+
+    it('is removed from storage', async () => {
+      const { loadStored } = await discardDraft();
+
+      expect((await loadStored()).drafts).toEqual([]);
+    });
   });
 
-  it('leaves no draft after saving', async () => {
+  it.each([0, 500])('leaves no draft when saved after %d ms', async (delayMs) => {
     const { loadStored } = await fillForm();
+    await advanceTime(delayMs);
 
     await pressButton(/^Save /);
     await advanceTime(5000);
@@ -92,6 +123,7 @@ describe.each([
 it('saves a reflection drafted before midnight to its own date', async () => {
   const { restartApp } = await renderApp({ initialUrl: '/reflection', now: '2027-03-09T23:58' });
   await selectRadio('Hard');
+  await advanceTime(500);
 
   const { loadStored } = await restartApp({ initialUrl: '/reflection', now: '2027-03-10T08:00' });
   await pressButton('Save reflection');
@@ -105,9 +137,33 @@ it("links to yesterday's unsaved entry from the Monitor tab", async () => {
     collections: { baseline: buildBaseline() },
   });
   await selectRadio(/^Pain, 2/);
+  await advanceTime(500);
   await restartApp({ initialUrl: '/monitor', now: '2027-03-10T08:00' });
 
   await pressButton('Draft entry, not saved yet, Tuesday 9 March');
 
   expect(screen.getByRole('radio', { name: /^Pain, 2/ })).toBeChecked();
+});
+
+it.each([
+  ['/activities/edit?id=saved', 'Title'],
+  ['/reflection?id=saved', 'Anything you want to write down'],
+  ['/monitor/question', 'What would you like to ask?'],
+  ['/monitor/question?id=saved', 'What would you like to ask?'],
+  ['/settings/contact', 'Name'],
+])('deletes the stored draft of %s on saving', async (initialUrl, fieldLabel) => {
+  const collections = {
+    activities: [buildActivity({ id: 'saved' })],
+    reflections: [buildReflection({ id: 'saved' })],
+    questions: [{ id: 'saved', text: 'Can I travel?' }],
+    careContact: { name: 'Ward 4', phoneNumber: '111' },
+  };
+  const { loadStored } = await renderApp({ initialUrl, collections });
+  await enterText(fieldLabel, 'Changed');
+  await advanceTime(500);
+
+  await pressButton(/^Save /);
+  await advanceTime(5000);
+
+  expect((await loadStored()).drafts).toEqual([]);
 });

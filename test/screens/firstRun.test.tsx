@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -5,19 +7,21 @@ import { createFakeStorage } from '../fakes/storage';
 import { renderApp } from '../renderApp';
 import { openLink, pressButton, pressControl, toggleCheckbox } from '../userActions';
 
+/** One URL per route file, so that a new route without a guard fails a test. */
+const ROUTE_URLS = readdirSync('src/app', { recursive: true })
+  .filter((path) => path.endsWith('.tsx') && !path.endsWith('_layout.tsx'))
+  .map((path) => `/${path.replace(/\(tabs\)\/|(index)?\.tsx$/g, '')}`);
+
 function renderFreshInstall(initialUrl) {
   return renderApp({ initialUrl, storage: createFakeStorage() });
 }
 
 describe('safety introduction', () => {
-  it.each(['/', '/setup', '/plan', '/timer', '/settings', '/monitor/entry', '/no-such-route'])(
-    'is shown on a launch from the link %s',
-    async (url) => {
-      await renderFreshInstall(url);
+  it.each(ROUTE_URLS)('is shown on a launch from the link %s', async (url) => {
+    await renderFreshInstall(url);
 
-      expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
-    },
-  );
+    expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
+  });
 
   it('stays on screen when a link arrives', async () => {
     await renderFreshInstall();

@@ -21,6 +21,7 @@ type Options<Values extends FieldValues> = {
   schema: AnyObjectSchema;
   /** The values without a draft. An unanswered field is null, because a reset skips undefined. */
   initialValues: { [Name in keyof Values]: Values[Name] | null };
+  /** Deletes the draft in the same transaction. */
   saveRecord: (values: Values) => Promise<void>;
   savedMessage: string;
   closesOnSave?: boolean;
@@ -32,7 +33,7 @@ type DraftForm<Values extends FieldValues> = {
   form: UseFormReturn<Values>;
   isDraftRestored: boolean;
   discardDraft: () => void;
-  /** Validates, saves the record and deletes the draft. */
+  /** Validates and saves the record. */
   submitForm: () => Promise<void>;
 };
 
@@ -72,7 +73,6 @@ export function useDraftForm<Values extends FieldValues>({
   }
 
   const scheduleDraftWrite = useDebouncedCallback(writeDraft, DRAFT_DEBOUNCE_MS, {
-    leading: true,
     maxWait: DRAFT_MAX_WAIT_MS,
   });
 
@@ -107,13 +107,15 @@ export function useDraftForm<Values extends FieldValues>({
   }
 
   async function saveAndClose(values: Values): Promise<void> {
-    if (await attemptSave(() => saveRecord(values))) {
-      scheduleDraftWrite.cancel();
-      await writeDraft(initialValues);
-      showMessage({ text: savedMessage });
-      if (closesOnSave) {
-        closeScreen();
-      }
+    // A write that ran after `saveRecord` would restore the draft that it deletes.
+    scheduleDraftWrite.cancel();
+    if (!(await attemptSave(() => saveRecord(values)))) {
+      await writeDraft(structuredClone(form.getValues()));
+      return;
+    }
+    showMessage({ text: savedMessage });
+    if (closesOnSave) {
+      closeScreen();
     }
   }
 

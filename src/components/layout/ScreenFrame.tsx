@@ -1,9 +1,9 @@
 import { useFocusEffect, useIsFocused } from 'expo-router';
-import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { useCallback, useContext, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsInsideTab } from '@/components/navigation/tabVisibility';
 import { useDisplay } from '@/components/theme/DisplayProvider';
 import { Snackbar } from '@/components/ui/Snackbar';
 import { SPACING } from '@/constants/layout';
@@ -24,7 +24,7 @@ export type ScreenFrameProps = {
 export function ScreenFrame({ eventName, header, footer, children }: ScreenFrameProps): ReactNode {
   const { colors } = useDisplay();
   const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const hasTabBar = useIsInsideTab();
   const isFocused = useIsFocused();
   const analytics = useAnalytics();
   const message = useSnackbarStore((state) =>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import Animated, { css } from 'react-native-reanimated';
 
 import { useDisplay } from '@/components/theme/DisplayProvider';
 import { TRANSITION_DURATION_MS } from '@/constants/layout';
@@ -8,10 +8,16 @@ import { TRANSITION_DURATION_MS } from '@/constants/layout';
 type Props = { effect: keyof typeof KEYFRAMES; style?: StyleProp<ViewStyle>; children?: ReactNode };
 
 const KEYFRAMES = {
-  fade: { from: { opacity: 0.2 }, to: { opacity: 1 } },
-  scale: { from: { transform: [{ scale: 0.8 }] }, to: { transform: [{ scale: 1 }] } },
-  slideUp: { from: { transform: [{ translateY: 40 }] }, to: { transform: [{ translateY: 0 }] } },
-} satisfies Record<string, CSSAnimationKeyframes>;
+  fade: css.keyframes({ from: { opacity: 0.2 }, to: { opacity: 1 } }),
+  scale: css.keyframes({
+    from: { transform: [{ scale: 0.8 }] },
+    to: { transform: [{ scale: 1 }] },
+  }),
+  slideUp: css.keyframes({
+    from: { transform: [{ translateY: 40 }] },
+    to: { transform: [{ translateY: 0 }] },
+  }),
+};
 
 /** Animates `children` once, on mount, unless motion is reduced. */
 export function EnterTransition({ effect, style, children }: Props): ReactNode {

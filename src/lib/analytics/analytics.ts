@@ -1,4 +1,5 @@
 import type { AnalyticsEventName } from './eventNames';
+import { waitForNextFrame } from '../frames';
 import type { AppSettings } from '../settings/schema';
 
 type AnalyticsEvent = { name: AnalyticsEventName; timestamp: string };
@@ -22,7 +23,9 @@ export function createAnalytics({ transport, getNow, getSettings }: Dependencies
     track: (name) => {
       const { analyticsEnabled, hasSeenSetup } = getSettings();
       if (analyticsEnabled && hasSeenSetup) {
-        transport.sendEvent({ name, timestamp: getNow().toISOString() });
+        const event = { name, timestamp: getNow().toISOString() };
+        // The screen responds to the tap first.
+        waitForNextFrame().then(() => transport.sendEvent(event));
       }
     },
   };

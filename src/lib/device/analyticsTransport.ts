@@ -9,18 +9,14 @@ export function createHttpAnalyticsTransport(url: string | undefined): Analytics
       if (!url) {
         return;
       }
-      const controller = new AbortController();
-      const timeoutId = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
       fetch(url, {
         method: 'POST',
         headers: { 'Content-Type': 'application/json' },
         body: JSON.stringify(event),
         // A cookie would be an identifier.
         credentials: 'omit',
-        signal: controller.signal,
-      })
-        .catch(() => {})
-        .finally(() => clearTimeout(timeoutId));
+        signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+      }).catch(() => {});
     },
   };
 }

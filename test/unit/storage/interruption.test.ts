@@ -16,6 +16,7 @@ import { createSeededStorage, loadStoredCollections, loadStores } from '../../st
 const COLLECTIONS = {
   ...buildPlannedDay({ items: [buildPlanItem({ id: 'item', activityId: 'custom' })] }),
   activities: [buildActivity({ id: 'custom' })],
+  drafts: [{ key: 'reflection/', values: { text: 'Half a thought' } }],
   reflections: Array.from({ length: 40 }, (_, index) =>
     buildReflection({ id: `long-${index}`, text: 'a'.repeat(2000) }),
   ),
@@ -32,6 +33,11 @@ const CHANGES = [
     name: 'finishing a timer',
     timer: buildTimer(),
     applyChange: (state) => state.finishTimer({ outcome: 'done', minutesDone: 5 }),
+  },
+  {
+    name: 'saving a drafted reflection',
+    applyChange: (state) =>
+      state.saveReflection('new', { date: TODAY, feeling: 'calm', text: 'A whole thought' }),
   },
   { name: 'deleting an activity', applyChange: (state) => state.deleteActivity('custom') },
   { name: 'deleting a check-in', applyChange: (state) => state.deleteCheckInWithPlan(TODAY) },

@@ -8,9 +8,9 @@ import { HistoryDaySection } from '@/components/history/HistoryDaySection';
 import { HistoryFilterBar } from '@/components/history/HistoryFilterBar';
 import { useDeletion } from '@/components/history/useDeletion';
 import { useRecordsByType } from '@/components/history/useRecordsByType';
-import { useValueWhileFocused } from '@/components/hooks/useValueWhileFocused';
 import { ListScreenLayout } from '@/components/layout/ListScreenLayout';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { useValueWhileTabVisible } from '@/components/navigation/tabVisibility';
 import { StorageNotice } from '@/components/storage/StorageNotice';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { DeleteSheet } from '@/components/ui/DeleteSheet';
@@ -24,7 +24,7 @@ const EMPTY_FILTER: HistoryFilter = { types: [], date: null };
 
 export default function HistoryRoute(): ReactNode {
   const analytics = useAnalytics();
-  const recordsByType = useValueWhileFocused(useRecordsByType());
+  const recordsByType = useValueWhileTabVisible(useRecordsByType());
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [itemToDelete, setItemToDelete] = useState<HistoryItem | null>(null);
   const deletion = useDeletion(itemToDelete);

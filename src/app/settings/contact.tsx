@@ -17,14 +17,13 @@ import { useAppSettingsStore } from '@/store/hooks';
 
 export default function CareContactRoute(): ReactNode {
   const careContact = useLastPresentValue(useAppSettingsStore((state) => state.careContact));
-  const saveCareContact = useAppSettingsStore((state) => state.saveCareContact);
-  const deleteCareContact = useAppSettingsStore((state) => state.deleteCareContact);
+  const setCareContact = useAppSettingsStore((state) => state.setCareContact);
   const { form, isDraftRestored, discardDraft, submitForm } = useDraftForm<CareContact>({
     draftKey: getDraftKey('careContact'),
     schema: careContactSchema,
     initialValues: careContact ?? { name: '', phoneNumber: '' },
     saveRecord: ({ name, phoneNumber }) =>
-      saveCareContact({ name: name.trim(), phoneNumber: phoneNumber.trim() }),
+      setCareContact({ name: name.trim(), phoneNumber: phoneNumber.trim() }),
     savedMessage: 'Number saved. Find it under Safety.',
   });
 
@@ -60,7 +59,7 @@ export default function CareContactRoute(): ReactNode {
           deletion={{
             noun: 'number',
             consequence: 'It will no longer appear under Safety.',
-            deleteRecord: deleteCareContact,
+            deleteRecord: () => setCareContact(null),
           }}
         />
       )}

@@ -1,31 +1,29 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useDisplay } from '@/components/theme/DisplayProvider';
-import { AppIcon } from '@/components/ui/AppIcon';
+import { AppIcon, type AppIconName } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, TARGET_SIZE } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 
 type Props = {
-  tab: (typeof MAIN_TABS)[number];
+  routeName: string;
+  label: string;
+  icon: AppIconName;
+  selectedIcon: AppIconName;
   isSelected: boolean;
-  navigation: BottomTabBarProps['navigation'];
+  onSelect: (routeName: string) => void;
 };
 
-export const MAIN_TABS = [
-  { routeName: 'index', label: 'Today', icon: 'sunny' },
-  { routeName: 'activities', label: 'Activities', icon: 'leaf' },
-  { routeName: 'monitor', label: 'Monitor', icon: 'clipboard' },
-  { routeName: 'history', label: 'History', icon: 'time' },
-] as const;
-
 export function TabButton({
-  tab: { routeName, label, icon },
+  routeName,
+  label,
+  icon,
+  selectedIcon,
   isSelected,
-  navigation,
+  onSelect,
 }: Props): ReactNode {
   const { colors, isLargeText } = useDisplay();
   const color = isSelected ? 'primary' : 'textSecondary';
@@ -35,14 +33,14 @@ export function TabButton({
       role="tab"
       label={label}
       isSelected={isSelected}
-      onPress={() => navigation.navigate(routeName)}
+      onPress={() => onSelect(routeName)}
       style={[
         styles.tab,
         !isLargeText && styles.equalWidth,
         isSelected && { backgroundColor: colors.primaryContainer },
       ]}
     >
-      <AppIcon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+      <AppIcon name={isSelected ? selectedIcon : icon} size={24} color={color} />
       <AppText variant="caption" color={color} maxScale={MAX_BAR_FONT_SCALE}>
         {label}
       </AppText>

@@ -1,8 +1,0 @@
-import type { NativeStackNavigationOptions } from 'expo-router';
-
-import { useDisplay } from '@/components/theme/DisplayProvider';
-
-export function useStackOptions(): NativeStackNavigationOptions {
-  const { isMotionReduced } = useDisplay();
-  return { headerShown: false, animation: isMotionReduced ? 'none' : 'default' };
-}
