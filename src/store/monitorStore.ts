@@ -1,11 +1,13 @@
 import { findByDate, findById, removeById, upsertBy } from '@/lib/arrays';
 import { toCalendarDate, type CalendarDate } from '@/lib/dates/calendarDate';
 import { getDraftKey, removeDraft } from '@/lib/draft/drafts';
+import type { MonitorRecords } from '@/lib/monitor/period';
 import type { AppointmentQuestion, MonitorBaseline, MonitorEntry } from '@/lib/monitor/schema';
 
 import { createDomainStore, type DomainStore, type StoreDependencies } from './domainStore';
 
 type Actions = {
+  getMonitorRecords: () => MonitorRecords;
   saveBaseline: (values: Pick<MonitorBaseline, 'ratings' | 'notes'>) => Promise<void>;
   /** Creates or updates the one entry of `date`. */
   saveEntry: (date: CalendarDate, values: Pick<MonitorEntry, 'ratings' | 'notes'>) => Promise<void>;
@@ -28,6 +30,8 @@ export function createMonitorStore({
   const { clock, createId } = services;
 
   const actions: Actions = {
+    getMonitorRecords: database.getState,
+
     saveBaseline: async ({ ratings, notes }) => {
       const now = clock.getNow();
       const timestamp = now.toISOString();

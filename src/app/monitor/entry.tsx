@@ -5,13 +5,13 @@ import { useDatePicker } from '@/components/form/useDatePicker';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { EntryForm } from '@/components/monitor/form/EntryForm';
-import { useMonitorPeriod } from '@/components/monitor/useMonitorPeriod';
 import { WeekDayStrip } from '@/components/monitor/WeekDayStrip';
 import { useDisplay } from '@/components/theme/DisplayProvider';
 import { RoundIconButton } from '@/components/ui/RoundIconButton';
 import { formatLongDate } from '@/lib/dates/dateFormat';
 import { getTrailingWeekOf } from '@/lib/dates/dateRange';
 import { resolveEntryDate } from '@/lib/monitor/entries';
+import { buildMonitorPeriod } from '@/lib/monitor/period';
 import { useCurrentDate, useMonitorStore } from '@/store/hooks';
 
 export default function MonitorEntryRoute(): ReactNode {
@@ -19,9 +19,12 @@ export default function MonitorEntryRoute(): ReactNode {
   const { isLargeText } = useDisplay();
   const today = useCurrentDate();
   const hasBaseline = useMonitorStore((state) => state.baseline !== null);
-  const monitorEntries = useMonitorStore((state) => state.monitorEntries);
+  const getMonitorRecords = useMonitorStore((state) => state.getMonitorRecords);
+  // Read once: only this screen's own save changes the records, and the screen then closes.
+  const [records] = useState(getMonitorRecords);
+  const { monitorEntries } = records;
   const [date, setDate] = useState(() => resolveEntryDate(params.date, monitorEntries, today));
-  const week = useMonitorPeriod(getTrailingWeekOf(date, today));
+  const week = buildMonitorPeriod(getTrailingWeekOf(date, today), records);
   const { openDatePicker, datePickerElement } = useDatePicker({
     title: 'Choose a day',
     initialDate: date,
@@ -38,6 +41,7 @@ export default function MonitorEntryRoute(): ReactNode {
       <EntryForm
         key={date}
         date={date}
+        monitorEntries={monitorEntries}
         header={
           <StackHeader
             title={title}

@@ -2,7 +2,7 @@ import type { MonitorEntry } from './schema';
 import type { CalendarDate } from '../dates/calendarDate';
 import { isDateInRange, listDatesInRange, type CalendarRange } from '../dates/dateRange';
 
-type MonitorRecords = { monitorEntries: MonitorEntry[]; treatmentDates: CalendarDate[] };
+export type MonitorRecords = { monitorEntries: MonitorEntry[]; treatmentDates: CalendarDate[] };
 
 export type MonitorDay = {
   date: CalendarDate;

@@ -8,21 +8,30 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { findByDate } from '@/lib/arrays';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { getDraftKey } from '@/lib/draft/drafts';
-import { entryFormSchema, getRatingFormValues, type RatingFormValues } from '@/lib/monitor/schema';
+import { findEntryToCopy } from '@/lib/monitor/entries';
+import {
+  entryFormSchema,
+  getRatingFormValues,
+  type MonitorEntry,
+  type RatingFormValues,
+} from '@/lib/monitor/schema';
 import { useMonitorStore } from '@/store/hooks';
 
-import { CopyLastEntryButton, FillWithNoneButton } from './QuickFillButtons';
+import { CopyLastEntryButton } from './CopyLastEntryButton';
+import { FillWithNoneButton } from './FillWithNoneButton';
 import { RatingFormFields } from './RatingFormFields';
 
 type Props = {
   /** Constant while mounted, so answers cannot move to another day. */
   date: CalendarDate;
+  monitorEntries: MonitorEntry[];
   header: ReactNode;
   dateSelector: ReactNode;
 };
 
-export function EntryForm({ date, header, dateSelector }: Props): ReactNode {
-  const entry = useMonitorStore((state) => findByDate(state.monitorEntries, date));
+export function EntryForm({ date, monitorEntries, header, dateSelector }: Props): ReactNode {
+  const entry = findByDate(monitorEntries, date);
+  const entryToCopy = findEntryToCopy(monitorEntries, date);
   const saveEntry = useMonitorStore((state) => state.saveEntry);
   const { form, isDraftRestored, discardDraft, submitForm } = useDraftForm<RatingFormValues>({
     draftKey: getDraftKey('monitorEntry', date),
@@ -46,7 +55,7 @@ export function EntryForm({ date, header, dateSelector }: Props): ReactNode {
     >
       {dateSelector}
       {isDraftRestored && <DraftNotice onDiscard={discardDraft} />}
-      <CopyLastEntryButton form={form} date={date} />
+      {entryToCopy && <CopyLastEntryButton form={form} entry={entryToCopy} />}
       <RatingFormFields
         control={form.control}
         prompt="Think of the hardest part of the day. Leave out any you like."
