@@ -12,9 +12,9 @@ import { FeelingField } from '@/components/reflection/FeelingField';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
-import { findById } from '@/lib/arrays';
 import { formatLongDate } from '@/lib/dates/dateFormat';
 import { getDraftKey } from '@/lib/draft/drafts';
+import { findById } from '@/lib/records';
 import {
   MAX_REFLECTION_LENGTH,
   reflectionFormSchema,

@@ -6,7 +6,7 @@ import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { SafetyPoints } from '@/components/safety/SafetyPoints';
 import { StorageNotice } from '@/components/storage/StorageNotice';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { AppText } from '@/components/ui/AppText';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { IllustratedCard } from '@/components/ui/IllustratedCard';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { useAppSettingsStore } from '@/store/hooks';
@@ -28,9 +28,7 @@ export default function WelcomeRoute(): ReactNode {
         description="Your day, at your pace"
       />
       <SurfaceCard>
-        <AppText variant="heading" role="heading">
-          Before you begin
-        </AppText>
+        <CardHeading>Before you begin</CardHeading>
         <SafetyPoints />
       </SurfaceCard>
     </ScreenLayout>

@@ -19,3 +19,8 @@ export function formatList(items: readonly string[]): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+/** Sorts by code unit, which is chronological for ISO dates and faster than `localeCompare`. */
+export function compareStrings(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}

@@ -1,8 +1,9 @@
 import type { ActivityFormValues } from '@/lib/activity/schema';
-import { findById, removeById, upsertBy } from '@/lib/arrays';
+import { setValueIncluded } from '@/lib/arrays';
 import { toCalendarDate } from '@/lib/dates/calendarDate';
 import { getDraftKey, removeDraft } from '@/lib/draft/drafts';
 import { removeUnstartedItems, updatePlanOnDate } from '@/lib/plan/planItems';
+import { findById, removeById, upsertBy } from '@/lib/records';
 
 import { createDomainStore, type DomainStore, type StoreDependencies } from './domainStore';
 
@@ -49,12 +50,12 @@ export function createActivityStore({
     },
 
     setActivityHidden: (id, isHidden) =>
-      database.update(({ settings }) => {
-        const otherIds = settings.hiddenActivityIds.filter((hiddenId) => hiddenId !== id);
-        return {
-          settings: { ...settings, hiddenActivityIds: isHidden ? [...otherIds, id] : otherIds },
-        };
-      }),
+      database.update(({ settings }) => ({
+        settings: {
+          ...settings,
+          hiddenActivityIds: setValueIncluded(settings.hiddenActivityIds, id, isHidden),
+        },
+      })),
   };
 
   return createDomainStore(database, ['activities'], actions);

@@ -1,6 +1,6 @@
-import { upsertBy } from '@/lib/arrays';
 import { removeDraft } from '@/lib/draft/drafts';
 import type { FormDraft } from '@/lib/draft/schema';
+import { upsertBy } from '@/lib/records';
 
 import { createDomainStore, type DomainStore, type StoreDependencies } from './domainStore';
 

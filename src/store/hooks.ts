@@ -4,9 +4,9 @@ import { useStore, type StoreApi } from 'zustand';
 import { findActivity } from '@/lib/activity/catalog';
 import type { Activity } from '@/lib/activity/schema';
 import type { Analytics } from '@/lib/analytics/analytics';
-import { findByDate } from '@/lib/arrays';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import type { DailyCheckIn, Plan } from '@/lib/plan/schema';
+import { findByDate } from '@/lib/records';
 import type { Services } from '@/lib/services';
 
 import type { AppStores } from './appStores';

@@ -1,8 +1,9 @@
-import { findByDate, findById, removeById, upsertBy } from '@/lib/arrays';
+import { setValueIncluded } from '@/lib/arrays';
 import { toCalendarDate, type CalendarDate } from '@/lib/dates/calendarDate';
 import { getDraftKey, removeDraft } from '@/lib/draft/drafts';
 import type { MonitorRecords } from '@/lib/monitor/period';
 import type { AppointmentQuestion, MonitorBaseline, MonitorEntry } from '@/lib/monitor/schema';
+import { findByDate, findById, removeByDate, removeById, upsertBy } from '@/lib/records';
 
 import { createDomainStore, type DomainStore, type StoreDependencies } from './domainStore';
 
@@ -62,17 +63,16 @@ export function createMonitorStore({
 
     deleteEntry: async (date) => {
       await database.update(({ monitorEntries, drafts }) => ({
-        monitorEntries: monitorEntries.filter((entry) => entry.date !== date),
+        monitorEntries: removeByDate(monitorEntries, date),
         drafts: removeDraft(drafts, getDraftKey('monitorEntry', date)),
       }));
       analytics.track('delete_record');
     },
 
     setTreatmentDay: (date, isTreatmentDay) =>
-      database.update(({ treatmentDates }) => {
-        const otherDates = treatmentDates.filter((treatmentDate) => treatmentDate !== date);
-        return { treatmentDates: isTreatmentDay ? [...otherDates, date].sort() : otherDates };
-      }),
+      database.update(({ treatmentDates }) => ({
+        treatmentDates: setValueIncluded(treatmentDates, date, isTreatmentDay).sort(),
+      })),
 
     saveQuestion: (question) =>
       database.update(({ questions, drafts }) => ({

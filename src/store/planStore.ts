@@ -1,6 +1,5 @@
 import { findActivity, listActivities } from '@/lib/activity/catalog';
 import type { Activity } from '@/lib/activity/schema';
-import { findByDate, upsertBy } from '@/lib/arrays';
 import { toCalendarDate, type CalendarDate } from '@/lib/dates/calendarDate';
 import type { PlanContext } from '@/lib/plan/eligibility';
 import { generatePlan } from '@/lib/plan/generatePlan';
@@ -13,6 +12,7 @@ import {
 } from '@/lib/plan/planItems';
 import type { CheckInAnswers, Plan } from '@/lib/plan/schema';
 import { findReplacementItem, swapPlanItem, undoPlanItemSwap } from '@/lib/plan/swap';
+import { findByDate, removeByDate, upsertBy } from '@/lib/records';
 import type { Collections } from '@/lib/storage/collections';
 
 import { createDomainStore, type DomainStore, type StoreDependencies } from './domainStore';
@@ -112,8 +112,8 @@ export function createPlanStore({ database, services, analytics }: StoreDependen
 
     deleteCheckInWithPlan: async (date) => {
       await database.update(({ checkIns, plans }) => ({
-        checkIns: checkIns.filter((checkIn) => checkIn.date !== date),
-        plans: plans.filter((plan) => plan.date !== date),
+        checkIns: removeByDate(checkIns, date),
+        plans: removeByDate(plans, date),
       }));
       analytics.track('delete_record');
     },

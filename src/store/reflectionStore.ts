@@ -1,5 +1,5 @@
-import { findByDate, findById, removeById, upsertBy } from '@/lib/arrays';
 import { getDraftKey, removeDraft } from '@/lib/draft/drafts';
+import { findByDate, findById, removeById, upsertBy } from '@/lib/records';
 import type { ReflectionFormValues } from '@/lib/reflection/schema';
 
 import { createDomainStore, type DomainStore, type StoreDependencies } from './domainStore';

@@ -1,7 +1,7 @@
 import { findActivity } from '@/lib/activity/catalog';
-import { findByDate, removeById } from '@/lib/arrays';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { findPlanItem, isOpenItem, setItemState, updatePlanOnDate } from '@/lib/plan/planItems';
+import { findByDate, removeById } from '@/lib/records';
 import { pauseActivityTimer, resumeActivityTimer } from '@/lib/timer/activityTimer';
 import type { SessionResult } from '@/lib/timer/schema';
 

@@ -9,7 +9,7 @@ import { useLastPresentValue } from '@/components/hooks/useLastPresentValue';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { AppText } from '@/components/ui/AppText';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { HintText } from '@/components/ui/HintText';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { useActivity, useAppSettingsStore } from '@/store/hooks';
@@ -36,9 +36,7 @@ export default function ActivityDetailRoute(): ReactNode {
       <ActivityOverviewCard activity={activity} isHidden={isHidden} />
       {activity.steps.length > 0 && (
         <SurfaceCard>
-          <AppText variant="heading" role="heading">
-            Steps
-          </AppText>
+          <CardHeading>Steps</CardHeading>
           <StepList activity={activity} />
         </SurfaceCard>
       )}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ActivityEditor } from '@/components/activity/editor/ActivityEditor';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
-import { findById } from '@/lib/arrays';
+import { findById } from '@/lib/records';
 import { useActivityStore } from '@/store/hooks';
 
 export default function EditActivityRoute(): ReactNode {

@@ -11,9 +11,9 @@ import { StackHeader } from '@/components/layout/StackHeader';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { DeleteButton } from '@/components/ui/DeleteButton';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
-import { findById } from '@/lib/arrays';
 import { getDraftKey } from '@/lib/draft/drafts';
 import { MAX_QUESTION_LENGTH, questionFormSchema } from '@/lib/monitor/schema';
+import { findById } from '@/lib/records';
 import { useMonitorStore } from '@/store/hooks';
 
 /** Edits the question `id`, or adds a new one. */

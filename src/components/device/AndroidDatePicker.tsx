@@ -1,10 +1,11 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent } from 'react';
 
 import { toCalendarDate } from '@/lib/dates/calendarDate';
 import type { DatePickerProps } from '@/lib/services';
+
+import { getPickerBounds } from './pickerBounds';
 
 export function AndroidDatePicker({
   initialDate,
@@ -17,8 +18,7 @@ export function AndroidDatePicker({
     DateTimePickerAndroid.open({
       mode: 'date',
       value: parseISO(initialDate),
-      minimumDate: parseISO(minimumDate),
-      maximumDate: endOfDay(parseISO(maximumDate)),
+      ...getPickerBounds(minimumDate, maximumDate),
       onValueChange: (_event, date) => onSelect(toCalendarDate(date)),
       onDismiss: onCancel,
       onError: onCancel,

@@ -1,5 +1,4 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,6 +7,8 @@ import { DatePickerSheet } from '@/components/form/DatePickerSheet';
 import { useDisplay } from '@/components/theme/DisplayProvider';
 import { toCalendarDate } from '@/lib/dates/calendarDate';
 import type { DatePickerProps } from '@/lib/services';
+
+import { getPickerBounds } from './pickerBounds';
 
 export function IosDatePicker({
   title,
@@ -30,8 +31,7 @@ export function IosDatePicker({
         mode="date"
         display="inline"
         value={value}
-        minimumDate={parseISO(minimumDate)}
-        maximumDate={endOfDay(parseISO(maximumDate))}
+        {...getPickerBounds(minimumDate, maximumDate)}
         onValueChange={(_event, date) => setValue(date)}
         accentColor={colors.primary}
         themeVariant={isDark ? 'dark' : 'light'}

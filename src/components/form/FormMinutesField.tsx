@@ -2,13 +2,11 @@ import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { RoundIconButton } from '@/components/ui/RoundIconButton';
 import { SPACING } from '@/constants/layout';
-import { formatCount } from '@/lib/text';
-import { useServices } from '@/store/hooks';
 
 import { AppTextInput } from './AppTextInput';
 import { FieldError } from './FieldError';
+import { MinutesStepper } from './MinutesStepper';
 
 type Props<Values extends FieldValues> = {
   control: Control<Values>;
@@ -22,29 +20,20 @@ export function FormMinutesField<Values extends FieldValues>({
   name,
   maxMinutes,
 }: Props<Values>): ReactNode {
-  const { accessibility } = useServices();
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
-  const minutes = Math.round(Number(value)) || 0;
-
-  function stepMinutes(step: number): void {
-    const nextMinutes = Math.min(maxMinutes, Math.max(1, minutes + step));
-    onChange(nextMinutes);
-    accessibility.announce(formatCount(nextMinutes, 'minute'));
-  }
 
   return (
     <View style={styles.field}>
-      <View style={styles.row}>
-        <RoundIconButton
-          label="One minute less"
-          icon="remove"
-          isOutlined
-          isDisabled={minutes <= 1}
-          onPress={() => stepMinutes(-1)}
-        />
+      <MinutesStepper
+        minutes={Math.round(Number(value)) || 0}
+        range={{ min: 1, max: maxMinutes, step: 1 }}
+        decrementLabel="One minute less"
+        incrementLabel="One minute more"
+        onChange={onChange}
+      >
         <AppTextInput
           ref={ref}
           label="Minutes"
@@ -57,14 +46,7 @@ export function FormMinutesField<Values extends FieldValues>({
           selectTextOnFocus
           style={styles.input}
         />
-        <RoundIconButton
-          label="One minute more"
-          icon="add"
-          isOutlined
-          isDisabled={minutes >= maxMinutes}
-          onPress={() => stepMinutes(1)}
-        />
-      </View>
+      </MinutesStepper>
       <FieldError message={error?.message} />
     </View>
   );
@@ -72,6 +54,5 @@ export function FormMinutesField<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   input: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm, textAlign: 'center' },
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import type { CalendarDate } from '@/lib/dates/calendarDate';
+import { findFutureDateError, type CalendarDate } from '@/lib/dates/calendarDate';
 import { useCurrentDate, useServices, useSnackbarStore } from '@/store/hooks';
 
 type Options = { title: string; initialDate: CalendarDate; onSelect: (date: CalendarDate) => void };
@@ -20,8 +20,9 @@ export function useDatePicker({ title, initialDate, onSelect }: Options): DatePi
   function selectDate(date: CalendarDate): void {
     setIsOpen(false);
     // `maximumDate` only guides the native control; the rule is enforced here.
-    if (date > today) {
-      showMessage({ text: 'Choose today or an earlier day.', isError: true });
+    const errorMessage = findFutureDateError(date, today);
+    if (errorMessage) {
+      showMessage({ text: errorMessage, isError: true });
     } else {
       onSelect(date);
     }

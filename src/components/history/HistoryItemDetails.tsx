@@ -4,6 +4,7 @@ import { EnergyBattery } from '@/components/checkIn/EnergyBattery';
 import { RatingReadout } from '@/components/monitor/RatingReadout';
 import { PlanItemRow } from '@/components/plan/PlanItemRow';
 import { AppText } from '@/components/ui/AppText';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { CardListRow } from '@/components/ui/CardListRow';
 import { HintText } from '@/components/ui/HintText';
 import { JoinedRows } from '@/components/ui/JoinedRows';
@@ -112,9 +113,7 @@ function renderTextCard(title: string, text: string): ReactNode {
   return (
     text.trim() !== '' && (
       <SurfaceCard>
-        <AppText variant="heading" role="heading">
-          {title}
-        </AppText>
+        <CardHeading>{title}</CardHeading>
         <AppText selectable>{text}</AppText>
       </SurfaceCard>
     )
@@ -138,9 +137,7 @@ function renderRatings({ ratings, notes }: RatingFormValues): ReactNode {
     <>
       {ITEM_GROUPS.map(({ title, itemKeys }) => (
         <SurfaceCard key={title}>
-          <AppText variant="heading" role="heading">
-            {title}
-          </AppText>
+          <CardHeading>{title}</CardHeading>
           <RatingReadout itemKeys={itemKeys} ratings={ratings} />
         </SurfaceCard>
       ))}

@@ -5,20 +5,15 @@ import { RoundIconButton } from '@/components/ui/RoundIconButton';
 
 import { HeaderBar } from './HeaderBar';
 
-type Props = {
-  title: string;
-  action?: ReactNode;
-  /** Defaults to closing the screen. */
-  onBack?: () => void;
-};
+type Props = { title: string; action?: ReactNode };
 
-export function StackHeader({ title, action, onBack }: Props): ReactNode {
+export function StackHeader({ title, action }: Props): ReactNode {
   const closeScreen = useCloseScreen();
 
   return (
     <HeaderBar
       title={title}
-      leading={<RoundIconButton label="Back" icon="chevron-back" onPress={onBack ?? closeScreen} />}
+      leading={<RoundIconButton label="Back" icon="chevron-back" onPress={closeScreen} />}
       trailing={action}
     />
   );

@@ -2,15 +2,13 @@ import type { ReactNode } from 'react';
 
 import { EnterTransition } from '@/components/ui/EnterTransition';
 import { JoinedRows } from '@/components/ui/JoinedRows';
-import { isOpenItem } from '@/lib/plan/planItems';
 import type { Plan } from '@/lib/plan/schema';
 import { useTodayCheckIn } from '@/store/hooks';
 
 import { EnergySummaryCard } from './EnergySummaryCard';
 import { PlanItemActions } from './PlanItemActions';
-import { PlanItemRow } from './PlanItemRow';
 import { ShortPlanNotice } from './ShortPlanNotice';
-import { StartButton } from './StartButton';
+import { StartableItemRow } from './StartableItemRow';
 
 type Props = { plan: Plan };
 
@@ -24,12 +22,9 @@ export function ActivePlan({ plan }: Props): ReactNode {
         <JoinedRows>
           {plan.items.map((item) => (
             <EnterTransition key={item.id} effect="fade">
-              <PlanItemRow
-                item={item}
-                action={isOpenItem(item) && <StartButton date={plan.date} item={item} />}
-              >
+              <StartableItemRow item={item} date={plan.date}>
                 <PlanItemActions plan={plan} item={item} />
-              </PlanItemRow>
+              </StartableItemRow>
             </EnterTransition>
           ))}
         </JoinedRows>

@@ -5,25 +5,23 @@ import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { IllustratedCard } from '@/components/ui/IllustratedCard';
 import { JoinedRows } from '@/components/ui/JoinedRows';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { isOpenItem, isStartedItem } from '@/lib/plan/planItems';
+import { REST_DAY_MESSAGE } from '@/lib/plan/labels';
+import { isStartedItem } from '@/lib/plan/planItems';
 import type { Plan } from '@/lib/plan/schema';
 
-import { PlanItemRow } from './PlanItemRow';
-import { StartButton } from './StartButton';
+import { StartableItemRow } from './StartableItemRow';
 
 type Props = { plan: Plan };
 
-const TITLE = 'Today is a rest day';
-
 export function RestDayPlan({ plan }: Props): ReactNode {
   const startedItems = plan.items.filter(isStartedItem);
-  useAnnouncement(TITLE);
+  useAnnouncement(REST_DAY_MESSAGE);
 
   return (
     <>
       <IllustratedCard
         artwork={<Landscape period="night" />}
-        title={TITLE}
+        title={REST_DAY_MESSAGE}
         description="Nothing here needs doing."
       />
       {startedItems.length > 0 && (
@@ -31,11 +29,7 @@ export function RestDayPlan({ plan }: Props): ReactNode {
           <SectionHeading>Earlier today</SectionHeading>
           <JoinedRows>
             {startedItems.map((item) => (
-              <PlanItemRow
-                key={item.id}
-                item={item}
-                action={isOpenItem(item) && <StartButton date={plan.date} item={item} />}
-              />
+              <StartableItemRow key={item.id} item={item} date={plan.date} />
             ))}
           </JoinedRows>
         </>

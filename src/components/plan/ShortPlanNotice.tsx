@@ -6,7 +6,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { IllustratedCard } from '@/components/ui/IllustratedCard';
 import { listActivities } from '@/lib/activity/catalog';
 import { ITEM_COUNT_BY_ENERGY, listEligibleActivities } from '@/lib/plan/eligibility';
-import { countUnswappedItems } from '@/lib/plan/planItems';
+import { includesActivity, listUnswappedItems } from '@/lib/plan/planItems';
 import type { DailyCheckIn, Plan } from '@/lib/plan/schema';
 import { useActivityStore, useAppSettingsStore } from '@/store/hooks';
 
@@ -16,10 +16,10 @@ type Props = { plan: Plan; checkIn: DailyCheckIn };
 export function ShortPlanNotice({ plan, checkIn }: Props): ReactNode {
   const settings = useAppSettingsStore((state) => state.settings);
   const activities = listActivities(useActivityStore((state) => state.activities));
-  const itemCount = countUnswappedItems(plan.items);
+  const itemCount = listUnswappedItems(plan.items).length;
   const isEmpty = itemCount === 0;
   const isPoolExhausted = listEligibleActivities({ checkIn, settings, activities }).every(
-    (activity) => plan.items.some((item) => item.activityId === activity.id),
+    (activity) => includesActivity(plan.items, activity.id),
   );
   const isShort = isPoolExhausted && itemCount < ITEM_COUNT_BY_ENERGY[checkIn.energy];
 

@@ -11,19 +11,18 @@ import { DividerLine } from '@/components/ui/DividerLine';
 import { EqualColumns } from '@/components/ui/EqualColumns';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/layout';
-import { ENERGY_SUMMARIES, NO_PLAN_MESSAGE } from '@/lib/plan/labels';
-import { isOpenItem } from '@/lib/plan/planItems';
+import { ENERGY_SUMMARIES, NO_PLAN_MESSAGE, REST_DAY_MESSAGE } from '@/lib/plan/labels';
+import { isOpenItem, listUnswappedItems } from '@/lib/plan/planItems';
 import type { DailyCheckIn, Plan } from '@/lib/plan/schema';
 import { useClockStore, useTodayCheckIn, useTodayPlan } from '@/store/hooks';
 
-import { PlanItemRow } from './PlanItemRow';
-import { StartButton } from './StartButton';
+import { StartableItemRow } from './StartableItemRow';
 
 const TITLE = 'Energy & plan my day';
 
 function describePlan(plan: Plan, checkIn: DailyCheckIn | undefined): string | undefined {
   if (plan.isRestDay) {
-    return 'Today is a rest day';
+    return REST_DAY_MESSAGE;
   }
   if (!plan.items.some(isOpenItem)) {
     return 'The rest of the day is yours';
@@ -53,7 +52,7 @@ export function TodayPlanCard(): ReactNode {
     );
   }
 
-  const visibleItems = plan.isRestDay ? [] : plan.items.filter((item) => item.state !== 'swapped');
+  const visibleItems = plan.isRestDay ? [] : listUnswappedItems(plan.items);
   return (
     <SurfaceCard isFullBleed>
       <Landscape
@@ -69,10 +68,7 @@ export function TodayPlanCard(): ReactNode {
       <DividerLine />
       {visibleItems.map((item) => (
         <Fragment key={item.id}>
-          <PlanItemRow
-            item={item}
-            action={isOpenItem(item) && <StartButton date={plan.date} item={item} />}
-          />
+          <StartableItemRow item={item} date={plan.date} />
           <DividerLine />
         </Fragment>
       ))}

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import { isPersistentMessage, type SnackbarStore } from '@/store/snackbarStore';
 
@@ -6,17 +7,13 @@ const MESSAGE_TIMEOUT_MS = 8000;
 
 /** Dismisses each non-persistent message after MESSAGE_TIMEOUT_MS. */
 export function useSnackbarTimeout(snackbarStore: SnackbarStore): void {
+  const { message, dismissMessage } = useStore(snackbarStore);
+
   useEffect(() => {
-    let timeoutId: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = snackbarStore.subscribe(({ message, dismissMessage }) => {
-      clearTimeout(timeoutId);
-      if (message && !isPersistentMessage(message)) {
-        timeoutId = setTimeout(dismissMessage, MESSAGE_TIMEOUT_MS);
-      }
-    });
-    return () => {
-      clearTimeout(timeoutId);
-      unsubscribe();
-    };
-  }, [snackbarStore]);
+    if (!message || isPersistentMessage(message)) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(dismissMessage, MESSAGE_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [message, dismissMessage]);
 }

@@ -1,4 +1,4 @@
-import { findById } from '../arrays';
+import { findById } from '../records';
 import type { Activity, ActivityCategory } from './schema';
 import { JOY_STARTERS } from './starters/joy';
 import { MIND_STARTERS } from './starters/mind';

@@ -1,4 +1,4 @@
-import { compareStrings } from '../arrays';
+import { compareStrings } from '../text';
 import type { Activity, ActivityCategory, ActivityEnergyLevel } from './schema';
 
 /** An empty list matches every activity. */

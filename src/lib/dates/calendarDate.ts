@@ -12,3 +12,8 @@ export function toCalendarDate(instant: Date): CalendarDate {
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
   return toCalendarDate(addDays(parseISO(date), dayCount));
 }
+
+/** Returns the message for a `date` after `today`. */
+export function findFutureDateError(date: CalendarDate, today: CalendarDate): string | undefined {
+  return date > today ? 'Choose today or an earlier day.' : undefined;
+}

@@ -6,6 +6,7 @@ import { formatClockTime } from '../dates/dateFormat';
 import { listRatedItemKeys } from '../monitor/items';
 import type { RatingFormValues } from '../monitor/schema';
 import { ENERGY_SUMMARIES } from '../plan/labels';
+import { listUnswappedItems } from '../plan/planItems';
 import type { Plan } from '../plan/schema';
 import { FEELING_LABELS } from '../reflection/labels';
 import { formatCount, formatList } from '../text';
@@ -23,8 +24,7 @@ function describePlan(plan: Plan, customActivities: Activity[]): string {
   if (plan.isRestDay) {
     return 'Rest day';
   }
-  const categoryLabels = plan.items
-    .filter((item) => item.state !== 'swapped')
+  const categoryLabels = listUnswappedItems(plan.items)
     .flatMap((item) => findActivity(customActivities, item.activityId) ?? [])
     .map((activity) => ACTIVITY_CATEGORY_LABELS[activity.category]);
   return formatList([...new Set(categoryLabels)]);

@@ -1,8 +1,9 @@
-import { compareStrings, findById } from '../arrays';
 import type { CalendarDate } from '../dates/calendarDate';
 import type { MonitorBaseline, MonitorEntry } from '../monitor/schema';
 import type { DailyCheckIn, Plan } from '../plan/schema';
+import { findById } from '../records';
 import type { Reflection } from '../reflection/schema';
+import { compareStrings } from '../text';
 import type { ActivitySession } from '../timer/schema';
 
 export type RecordsByType = {

@@ -1,4 +1,4 @@
-import { findByDate } from '../arrays';
+import { findByDate } from '../records';
 import { listRatedItemKeys, mapItemKeys, type ItemRatings } from './items';
 import type { MonitorEntry } from './schema';
 import type { CalendarDate } from '../dates/calendarDate';

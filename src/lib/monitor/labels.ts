@@ -52,3 +52,5 @@ const RATING_LABELS: Record<ItemKey, Record<Rating, string>> = {
 export function getRatingLabel(itemKey: ItemKey, rating: Rating | null): string {
   return rating === null ? 'Not rated' : RATING_LABELS[itemKey][rating];
 }
+
+export const QUESTIONS_HEADING = 'Questions for my appointment';

@@ -1,4 +1,4 @@
-import { addCalendarDays, type CalendarDate } from '../dates/calendarDate';
+import { addCalendarDays, findFutureDateError, type CalendarDate } from '../dates/calendarDate';
 import { getTrailingRange, mergeConsecutiveDates, type CalendarRange } from '../dates/dateRange';
 
 export type RangePreset =
@@ -9,17 +9,20 @@ type PresetRanges = Partial<Record<RangePreset, CalendarRange>>;
 /** Consecutive treatment days are one treatment, which starts on the first of them. */
 function getTreatmentRanges(treatmentDates: CalendarDate[], today: CalendarDate): PresetRanges {
   const treatments = mergeConsecutiveDates(treatmentDates.filter((date) => date <= today).sort());
-  const [last, previous] = treatments.reverse();
-  if (!last) {
+  const [lastTreatment, previousTreatment] = treatments.reverse();
+  if (!lastTreatment) {
     return {};
   }
-  const sinceLastTreatment = { start: last.start, end: today };
-  if (!previous) {
+  const sinceLastTreatment = { start: lastTreatment.start, end: today };
+  if (!previousTreatment) {
     return { sinceLastTreatment };
   }
   return {
     sinceLastTreatment,
-    previousCycle: { start: previous.start, end: addCalendarDays(last.start, -1) },
+    previousCycle: {
+      start: previousTreatment.start,
+      end: addCalendarDays(lastTreatment.start, -1),
+    },
   };
 }
 
@@ -41,5 +44,5 @@ export function findRangeError(
   if (start > end) {
     return 'The first day is after the last day. Change either one.';
   }
-  return end > today ? 'Choose today or an earlier day.' : undefined;
+  return findFutureDateError(end, today);
 }

@@ -1,5 +1,5 @@
 import { ITEM_COUNT_BY_ENERGY, type PlanContext } from './eligibility';
-import { countUnswappedItems, createPlanItem, removeItems } from './planItems';
+import { createPlanItem, listUnswappedItems, removeItems } from './planItems';
 import { createActivityRanker } from './ranking';
 import type { Plan } from './schema';
 
@@ -21,7 +21,7 @@ export function generatePlan(
     (item) => item.state === 'suggested' && !item.isUserAdded,
   );
 
-  while (countUnswappedItems(items) < ITEM_COUNT_BY_ENERGY[context.checkIn.energy]) {
+  while (listUnswappedItems(items).length < ITEM_COUNT_BY_ENERGY[context.checkIn.energy]) {
     const [activity] = rankActivities(items);
     if (!activity) {
       break;

@@ -53,3 +53,4 @@ export const PLAN_ITEM_STATE_LABELS: Record<PlanItemState, string> = {
 };
 
 export const NO_PLAN_MESSAGE = 'No plan yet — start with a check-in.';
+export const REST_DAY_MESSAGE = 'Today is a rest day';

@@ -1,4 +1,4 @@
-import { findByDate, findById, upsertBy } from '../arrays';
+import { findByDate, findById, upsertBy } from '../records';
 import type { Plan, PlanItem, PlanItemState } from './schema';
 import type { CalendarDate } from '../dates/calendarDate';
 
@@ -21,8 +21,12 @@ export function findPlanItem(plan: Plan, itemId: string | null): PlanItem | unde
 }
 
 /** Swapped items stay visible but do not count towards the size of a plan. */
-export function countUnswappedItems(items: PlanItem[]): number {
-  return items.filter((item) => item.state !== 'swapped').length;
+export function listUnswappedItems(items: PlanItem[]): PlanItem[] {
+  return items.filter((item) => item.state !== 'swapped');
+}
+
+export function includesActivity(items: PlanItem[], activityId: string): boolean {
+  return items.some((item) => item.activityId === activityId);
 }
 
 export function setItemState(plan: Plan, itemId: string, state: PlanItemState): Plan {

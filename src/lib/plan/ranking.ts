@@ -1,8 +1,9 @@
-import { ACTIVITY_CATEGORIES, type Activity, type ActivityCategory } from '../activity/schema';
-import { compareStrings } from '../arrays';
 import { listEligibleActivities, type PlanContext } from './eligibility';
+import { listUnswappedItems, includesActivity } from './planItems';
 import type { Plan, PlanItem } from './schema';
+import { ACTIVITY_CATEGORIES, type Activity, type ActivityCategory } from '../activity/schema';
 import { addCalendarDays, type CalendarDate } from '../dates/calendarDate';
+import { compareStrings } from '../text';
 
 /** Sorts before every calendar date. */
 const NEVER_SUGGESTED = '';
@@ -26,17 +27,17 @@ function rotateLeft<Value>(values: Value[], stepCount: number): Value[] {
 
 /** Preferred categories come first. Each group rotates per plan, so the omitted category varies. */
 function getCategoryOrder({ settings, earlierPlans }: PlanContext): ActivityCategory[] {
-  const preferred = ACTIVITY_CATEGORIES.filter((name) =>
+  const preferredCategories = ACTIVITY_CATEGORIES.filter((name) =>
     settings.preferredCategories.includes(name),
   );
-  const others = ACTIVITY_CATEGORIES.filter((name) => !preferred.includes(name));
-  return [preferred, others].flatMap((group) => rotateLeft(group, earlierPlans.length));
+  const otherCategories = ACTIVITY_CATEGORIES.filter((name) => !preferredCategories.includes(name));
+  return [preferredCategories, otherCategories].flatMap((group) =>
+    rotateLeft(group, earlierPlans.length),
+  );
 }
 
 function getCoveredCategories(items: PlanItem[], activities: Activity[]): Set<ActivityCategory> {
-  const activityIds = items
-    .filter((item) => item.state !== 'swapped')
-    .map((item) => item.activityId);
+  const activityIds = listUnswappedItems(items).map((item) => item.activityId);
   return new Set(
     activities.filter(({ id }) => activityIds.includes(id)).map(({ category }) => category),
   );
@@ -67,7 +68,7 @@ export function createActivityRanker(context: PlanContext): (items: PlanItem[]) 
   return (items) => {
     const coveredCategories = getCoveredCategories(items, context.activities);
     return candidates
-      .filter(({ activity }) => !items.some((item) => item.activityId === activity.id))
+      .filter(({ activity }) => !includesActivity(items, activity.id))
       .map((candidate) => ({
         ...candidate,
         isCovered: coveredCategories.has(candidate.activity.category),

@@ -1,3 +1,4 @@
+import { findById } from '../records';
 import type { PlanContext } from './eligibility';
 import {
   createPlanItem,
@@ -19,7 +20,7 @@ export function swapPlanItem(plan: Plan, { itemId, newItemId, context }: SwapOpt
     return plan;
   }
 
-  const category = context.activities.find(({ id }) => id === item.activityId)?.category;
+  const category = findById(context.activities, item.activityId)?.category;
   const candidates = createActivityRanker(context)(plan.items);
   const activity = candidates.find((candidate) => candidate.category === category) ?? candidates[0];
   if (!activity) {
@@ -44,6 +45,6 @@ export function undoPlanItemSwap(plan: Plan, itemId: string): Plan {
   if (!item || findOpenItem(plan, item.activityId) || replacement?.state !== 'suggested') {
     return plan;
   }
-  const items = removeItems(plan.items, (item) => item === replacement);
+  const items = removeItems(plan.items, (other) => other === replacement);
   return setItemState({ ...plan, items }, itemId, 'suggested');
 }

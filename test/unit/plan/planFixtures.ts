@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { STARTER_ACTIVITIES } from '@/lib/activity/catalog';
-import { findById } from '@/lib/arrays';
 import { generatePlan } from '@/lib/plan/generatePlan';
+import { findById } from '@/lib/records';
 
 import { buildCheckIn, buildSettings, TODAY } from '../../builders';
 

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
 import { STARTER_ACTIVITIES } from '@/lib/activity/catalog';
-import { findByDate } from '@/lib/arrays';
 import { toCalendarDate } from '@/lib/dates/calendarDate';
 import { isOpenItem } from '@/lib/plan/planItems';
+import { findByDate } from '@/lib/records';
 
 import { buildActivity, buildPlannedDay, buildSettings, TODAY } from '../../builders';
 import { createSeededStorage, loadStoredCollections, loadStores } from '../../storedCollections';

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { EqualColumns } from '@/components/ui/EqualColumns';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import type { ColorTone } from '@/constants/colors';
@@ -47,9 +47,7 @@ export const ItemComparisonCard = memo(function ItemComparisonCard({
 
   return (
     <SurfaceCard testID={`${itemKey}-comparison`} style={{ marginTop: SPACING.md }}>
-      <AppText variant="heading" role="heading">
-        {ITEM_LABELS[itemKey]}
-      </AppText>
+      <CardHeading>{ITEM_LABELS[itemKey]}</CardHeading>
       <EqualColumns>
         {periodA ? (
           renderAverage('Average A', periodA, 'mind')

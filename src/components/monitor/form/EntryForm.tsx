@@ -5,7 +5,6 @@ import { DraftNotice } from '@/components/form/DraftNotice';
 import { useDraftForm } from '@/components/form/useDraftForm';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { findByDate } from '@/lib/arrays';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { getDraftKey } from '@/lib/draft/drafts';
 import { findEntryToCopy } from '@/lib/monitor/entries';
@@ -15,6 +14,7 @@ import {
   type MonitorEntry,
   type RatingFormValues,
 } from '@/lib/monitor/schema';
+import { findByDate } from '@/lib/records';
 import { useMonitorStore } from '@/store/hooks';
 
 import { CopyLastEntryButton } from './CopyLastEntryButton';

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { openRecord } from '@/components/history/openRecord';
 import { AppText } from '@/components/ui/AppText';
 import { CardListRow } from '@/components/ui/CardListRow';
 import { LinkRow } from '@/components/ui/LinkRow';
@@ -40,12 +40,7 @@ export function LatestEntryCard(): ReactNode {
       <LinkRow
         title="Latest entry"
         subtitle={formatLongDate(entry.date, today)}
-        onPress={() =>
-          router.navigate({
-            pathname: '/history/record',
-            params: { type: 'monitorEntry', id: entry.id },
-          })
-        }
+        onPress={() => openRecord({ type: 'monitorEntry', record: entry })}
       />
       <View style={styles.ratings}>
         <RatingReadout

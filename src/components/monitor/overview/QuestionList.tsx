@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { JoinedRows } from '@/components/ui/JoinedRows';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { QUESTIONS_HEADING } from '@/lib/monitor/labels';
 import { useMonitorStore } from '@/store/hooks';
 
 export function QuestionList(): ReactNode {
@@ -11,7 +12,7 @@ export function QuestionList(): ReactNode {
 
   return (
     <>
-      <SectionHeading>Questions for my appointment</SectionHeading>
+      <SectionHeading>{QUESTIONS_HEADING}</SectionHeading>
       <JoinedRows>
         {questions.map(({ id, text }) => (
           <LinkRow

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDisplay } from '@/components/theme/DisplayProvider';
 import { AppText } from '@/components/ui/AppText';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { JoinedListItem } from '@/components/ui/JoinedListItem';
 import { SPACING } from '@/constants/layout';
-import { ITEM_GROUPS } from '@/lib/monitor/labels';
+import { ITEM_GROUPS, QUESTIONS_HEADING } from '@/lib/monitor/labels';
 import { SUMMARY_DISCLAIMER, type AppointmentSummary } from '@/lib/monitor/summary';
 
 import { SummaryItemSection } from './SummaryItemSection';
@@ -19,11 +20,7 @@ function SummaryRow({ heading, isFirst = false, isLast = false, children }: Prop
   return (
     <JoinedListItem isFirst={isFirst} isLast={isLast}>
       <View style={[styles.row, isLargeText && styles.narrowPadding]}>
-        {heading ? (
-          <AppText variant="heading" role="heading">
-            {heading}
-          </AppText>
-        ) : null}
+        {heading ? <CardHeading>{heading}</CardHeading> : null}
         {children}
       </View>
     </JoinedListItem>
@@ -46,7 +43,7 @@ export function renderSummaryRows(summary: AppointmentSummary): ReactElement[] {
       )),
     ),
     ...summary.questions.map((text, index) => (
-      <SummaryRow key={`question ${index}`} heading={index === 0 && 'Questions for my appointment'}>
+      <SummaryRow key={`question ${index}`} heading={index === 0 && QUESTIONS_HEADING}>
         <AppText>{text}</AppText>
       </SummaryRow>
     )),

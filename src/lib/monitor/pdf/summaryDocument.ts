@@ -2,6 +2,7 @@ import escapeHtml from 'escape-html';
 
 import { formatShortDate } from '../../dates/dateFormat';
 import type { HtmlDocument } from '../../services';
+import { QUESTIONS_HEADING } from '../labels';
 import {
   SCALE_STATEMENT,
   SUMMARY_DISCLAIMER,
@@ -23,7 +24,7 @@ function renderLegend({ period }: AppointmentSummary): string {
 
 function renderQuestions(questions: string[]): string {
   const items = questions.map((text) => `<li class="userText">${escapeHtml(text)}</li>`);
-  return items.length > 0 ? `<h2>Questions for my appointment</h2><ol>${items.join('')}</ol>` : '';
+  return items.length > 0 ? `<h2>${QUESTIONS_HEADING}</h2><ol>${items.join('')}</ol>` : '';
 }
 
 function renderNotes(notes: LabelledText[]): string {
