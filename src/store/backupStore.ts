@@ -1,11 +1,10 @@
 import {
   createBackupFile,
-  getErasedCollections,
-  getRestoredCollections,
   selectBackupCollections,
   type BackupCollections,
   type ValidatedBackup,
 } from '@/lib/backup/backupFile';
+import { getErasedCollections, getRestoredCollections } from '@/lib/backup/replacement';
 import type { TextFile } from '@/lib/services';
 
 import { createDomainStore, type DomainStore, type StoreDependencies } from './domainStore';

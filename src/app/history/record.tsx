@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams, type Href } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 
-import { HistoryItemDetails } from '@/components/history/HistoryItemDetails';
+import { HistoryItemDetails } from '@/components/history/details/HistoryItemDetails';
 import { HistoryItemHeading } from '@/components/history/HistoryItemHeading';
 import { useDeletion } from '@/components/history/useDeletion';
 import { useRecordsByType } from '@/components/history/useRecordsByType';

@@ -1,17 +1,14 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import { useAppFonts } from '@/components/theme/useAppFonts';
 import type { Services } from '@/lib/services';
 import type { AppStores } from '@/store/appStores';
-import { AppStoresContext } from '@/store/hooks';
 import { launchAppStores } from '@/store/launch';
 
 import { ErrorScreen } from './ErrorScreen';
+import { StoresProvider } from './StoresProvider';
 import { ThemedRoot } from './ThemedRoot';
-import { useClockRefresh } from './useClockRefresh';
-import { useSnackbarTimeout } from './useSnackbarTimeout';
 
 type Props = { services: Services; children: ReactNode };
 
@@ -42,24 +39,4 @@ export function AppProviders({ services, children }: Props): ReactNode {
     );
   }
   return <StoresProvider stores={stores}>{children}</StoresProvider>;
-}
-
-function StoresProvider({
-  stores,
-  children,
-}: {
-  stores: AppStores;
-  children: ReactNode;
-}): ReactNode {
-  const appearance = useStore(stores.settingsStore, (state) => state.settings.appearance);
-  useClockRefresh(stores);
-  useSnackbarTimeout(stores.snackbarStore);
-
-  return (
-    <AppStoresContext value={stores}>
-      <ThemedRoot services={stores.services} appearance={appearance}>
-        {children}
-      </ThemedRoot>
-    </AppStoresContext>
-  );
 }

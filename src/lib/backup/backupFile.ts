@@ -1,7 +1,7 @@
 import { toCalendarDate } from '../dates/calendarDate';
 import type { TextFile } from '../services';
 import { CURRENT_SCHEMA_VERSION } from '../settings/schema';
-import { EMPTY_COLLECTIONS, type Collections } from '../storage/collections';
+import type { Collections } from '../storage/collections';
 
 export const BACKUP_FORMAT = 'wellbeing-backup';
 
@@ -43,25 +43,4 @@ export function createBackupFile(collections: BackupCollections, now: Date): Tex
 
 export function countRecords(collection: unknown): number {
   return Array.isArray(collection) ? collection.length : Number(Boolean(collection));
-}
-
-/** Returns what "Replace all" stores. An analytics opt-out on either side holds. */
-export function getRestoredCollections(
-  backup: BackupCollections,
-  current: Collections,
-): Partial<Collections> {
-  const settings = {
-    ...backup.settings,
-    safetyAcknowledgedAt:
-      backup.settings.safetyAcknowledgedAt ?? current.settings.safetyAcknowledgedAt,
-    hasSeenSetup: true,
-    analyticsEnabled: backup.settings.analyticsEnabled && current.settings.analyticsEnabled,
-    schemaVersion: CURRENT_SCHEMA_VERSION,
-  };
-  return { ...backup, settings, timer: null, drafts: [] };
-}
-
-/** Returns what "Delete all data" stores: nothing but the analytics choice. */
-export function getErasedCollections({ settings: { analyticsEnabled } }: Collections): Collections {
-  return { ...EMPTY_COLLECTIONS, settings: { ...EMPTY_COLLECTIONS.settings, analyticsEnabled } };
 }

@@ -1,31 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { useDisplay } from '@/components/theme/DisplayProvider';
 import { AppText } from '@/components/ui/AppText';
-import { CardHeading } from '@/components/ui/CardHeading';
-import { JoinedListItem } from '@/components/ui/JoinedListItem';
-import { SPACING } from '@/constants/layout';
 import { ITEM_GROUPS, QUESTIONS_HEADING } from '@/lib/monitor/labels';
 import { SUMMARY_DISCLAIMER, type AppointmentSummary } from '@/lib/monitor/summary';
 
 import { SummaryItemSection } from './SummaryItemSection';
 import { SummaryOverview } from './SummaryOverview';
-
-type Props = { heading?: string | false; isFirst?: boolean; isLast?: boolean; children: ReactNode };
-
-function SummaryRow({ heading, isFirst = false, isLast = false, children }: Props): ReactNode {
-  const { isLargeText } = useDisplay();
-
-  return (
-    <JoinedListItem isFirst={isFirst} isLast={isLast}>
-      <View style={[styles.row, isLargeText && styles.narrowPadding]}>
-        {heading ? <CardHeading>{heading}</CardHeading> : null}
-        {children}
-      </View>
-    </JoinedListItem>
-  );
-}
+import { SummaryRow } from './SummaryRow';
 
 /**
  * Returns the document as keyed rows for a virtualized list, because it can hold years of notes.
@@ -64,8 +46,3 @@ export function renderSummaryRows(summary: AppointmentSummary): ReactElement[] {
     </SummaryRow>,
   ];
 }
-
-const styles = StyleSheet.create({
-  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  narrowPadding: { paddingHorizontal: SPACING.sm },
-});
