@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { test } from './consoleCheckedTest';
-import { listClippedTexts, listSmallTargets } from './layoutFaults';
+import { listClippedTexts, listSmallTargets } from './layoutViolations';
 import { ALL_SCENARIOS } from './scenarios/allScenarios';
 import { openScenario } from './scenarios/scenario';
 

@@ -41,9 +41,9 @@ export async function renderApp({
     loadStored: () => loadStoredCollections(services.storage),
     /** Simulates process death: nothing that unmounting writes reaches the next launch. */
     restartApp: (options = {}) => {
-      const survivingStorage = copyStorage(services.storage);
+      const persistedStorage = copyStorage(services.storage);
       screen.unmount();
-      return renderApp({ storage: survivingStorage, now: Date.now(), ...options });
+      return renderApp({ storage: persistedStorage, now: Date.now(), ...options });
     },
   };
 }

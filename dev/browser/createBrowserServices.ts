@@ -26,7 +26,7 @@ export function createBrowserServices(): Services {
       },
     },
     DatePicker: BrowserDatePicker,
-    accessibility: { ...deviceServices.accessibility, announce: createLiveRegion() },
+    accessibility: { ...deviceServices.accessibility, announceMessage: createLiveRegion() },
     systemUi: {
       ...deviceServices.systemUi,
       setAppearance: (appearance) => {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Landscape } from '@/components/artwork/Landscape';
 import { useSaveAttempt } from '@/components/hooks/useSaveAttempt';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { SafetyPoints } from '@/components/safety/SafetyPoints';
+import { SafetyStatements } from '@/components/safety/SafetyStatements';
 import { StorageNotice } from '@/components/storage/StorageNotice';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { CardHeading } from '@/components/ui/CardHeading';
@@ -29,7 +29,7 @@ export default function WelcomeRoute(): ReactNode {
       />
       <SurfaceCard>
         <CardHeading>Before you begin</CardHeading>
-        <SafetyPoints />
+        <SafetyStatements />
       </SurfaceCard>
     </ScreenLayout>
   );

@@ -71,7 +71,7 @@ export type SystemUi = {
 };
 
 export type AccessibilityService = {
-  announce: (message: string) => void;
+  announceMessage: (message: string) => void;
   /** Calls `listener` with the current setting and each change. Returns the unsubscriber. */
   subscribeToReducedMotion: (listener: (isReduced: boolean) => void) => () => void;
 };

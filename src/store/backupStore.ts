@@ -4,7 +4,7 @@ import {
   type BackupCollections,
   type ValidatedBackup,
 } from '@/lib/backup/backupFile';
-import { getErasedCollections, getRestoredCollections } from '@/lib/backup/replacement';
+import { getResetCollections, getRestoredCollections } from '@/lib/backup/replacement';
 import type { TextFile } from '@/lib/services';
 
 import { createDomainStore, type DomainStore, type StoreDependencies } from './domainStore';
@@ -39,7 +39,7 @@ export function createBackupStore({
     deleteAllData: async () => {
       // Files go first: if that fails, the user is still on the screen that can try again.
       await services.sharing.deleteCachedFiles();
-      await database.overwrite(getErasedCollections);
+      await database.overwrite(getResetCollections);
     },
   };
 

@@ -21,7 +21,7 @@ type State = {
 
 export type SnackbarStore = StoreApi<State>;
 
-/** Errors and messages with an action have no timeout; they last until the user moves on. */
+/** Errors and messages with an action have no timeout; navigation or the next write clears them. */
 export function isPersistentMessage(message: SnackbarMessage): boolean {
   return Boolean(message.isError || message.action);
 }
@@ -33,7 +33,7 @@ export function createSnackbarStore(accessibility: AccessibilityService): Snackb
     showMessage: (message) => {
       set({ message });
       const { text, action } = message;
-      accessibility.announce(action ? `${text}. ${action.label} is available.` : text);
+      accessibility.announceMessage(action ? `${text}. ${action.label} is available.` : text);
     },
     dismissMessage: () => set({ message: null }),
     dismissPersistentMessage: () => {

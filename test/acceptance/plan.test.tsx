@@ -68,7 +68,7 @@ it('3. shows a swapped item beside a new, different one', async () => {
 });
 
 describe('4. partly done with 3 of 4 minutes', () => {
-  async function finishPartly() {
+  async function savePartialSession() {
     const app = await renderApp({ initialUrl: '/plan', collections: buildPlannedDay() });
     await pressButton('Start Watch the sky');
     await advanceTime(4 * 60_000);
@@ -79,13 +79,13 @@ describe('4. partly done with 3 of 4 minutes', () => {
   }
 
   it('stores a partial session', async () => {
-    const { loadStored } = await finishPartly();
+    const { loadStored } = await savePartialSession();
 
     expect((await loadStored()).sessions).toMatchObject([{ outcome: 'partial', minutesDone: 3 }]);
   });
 
   it('shows the session in History', async () => {
-    await finishPartly();
+    await savePartialSession();
 
     await pressButton('Back');
     await openTab('History');

@@ -97,7 +97,7 @@ it('reports the initial reduced-motion setting', async () => {
 });
 
 it('queues an announcement', () => {
-  createDeviceServices().accessibility.announce('Entry saved');
+  createDeviceServices().accessibility.announceMessage('Entry saved');
 
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
     'Entry saved',

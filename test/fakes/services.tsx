@@ -55,7 +55,7 @@ export function createFakeServices(overrides = {}) {
     DatePicker: FakeDatePicker,
     dialer: { dialNumber: jest.fn(async () => {}) },
     haptics: { playSelection: jest.fn() },
-    accessibility: { announce: jest.fn(), subscribeToReducedMotion: () => () => {} },
+    accessibility: { announceMessage: jest.fn(), subscribeToReducedMotion: () => () => {} },
     systemUi: createFakeSystemUi(),
     ...overrides,
   };

@@ -147,7 +147,7 @@ describe('export', () => {
 
     await pressButton(/^Export backup/);
 
-    expect(services.accessibility.announce).not.toHaveBeenCalled();
+    expect(services.accessibility.announceMessage).not.toHaveBeenCalled();
   });
 
   it('reports a failure', async () => {

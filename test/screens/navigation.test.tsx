@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { renderApp } from '../renderApp';
 import { advanceTime, enterText, openTab, pressButton, selectRadio } from '../userActions';
 
-/** Stops at the first frame after the press, before the router has been told. */
+/** Stops at the first frame after the press, before the router state changes. */
 function pressTabWithoutWaiting(name) {
   fireEvent.press(screen.getByRole('tab', { name }));
 }

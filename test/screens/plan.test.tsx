@@ -50,7 +50,7 @@ it('announces that Undo is available', async () => {
 
   await pressButton('Skip Watch the sky');
 
-  expect(services.accessibility.announce).toHaveBeenCalledWith(
+  expect(services.accessibility.announceMessage).toHaveBeenCalledWith(
     'Skipped Watch the sky. Undo is available.',
   );
 });

@@ -11,7 +11,7 @@ const MAX_WINDOW_HEIGHT_RATIO = 0.24;
 /** A decorative 360 × 200 drawing, cropped from the top to fit. Hidden at large text sizes. */
 export function ArtworkCanvas({ height, backgroundColor, children }: Props): ReactNode {
   const { isLargeText } = useDisplay();
-  const window = useWindowDimensions();
+  const { height: windowHeight } = useWindowDimensions();
 
   if (isLargeText) {
     return null;
@@ -19,7 +19,7 @@ export function ArtworkCanvas({ height, backgroundColor, children }: Props): Rea
   return (
     <View
       aria-hidden
-      style={{ height: Math.min(height, window.height * MAX_WINDOW_HEIGHT_RATIO), backgroundColor }}
+      style={{ height: Math.min(height, windowHeight * MAX_WINDOW_HEIGHT_RATIO), backgroundColor }}
     >
       <Svg width="100%" height="100%" viewBox="0 0 360 200" preserveAspectRatio="xMidYMax slice">
         {children}

@@ -10,9 +10,9 @@ import type { ValidatedBackup } from '@/lib/backup/backupFile';
 import { toCalendarDate } from '@/lib/dates/calendarDate';
 import { formatLongDate } from '@/lib/dates/dateFormat';
 
-import { CheckProgress } from './CheckProgress';
 import { RecordCountTable } from './RecordCountTable';
 import type { ImportState } from './useBackupImport';
+import { ValidationProgressBar } from './ValidationProgressBar';
 
 type Props = {
   state: ImportState;
@@ -32,19 +32,19 @@ function getSheetContent({ state, onReplace, onCancel }: Props): SheetContent {
     />
   );
 
-  if (state.status === 'checking') {
+  if (state.status === 'validating') {
     return {
       title: 'Checking the backup',
       description: 'Nothing on this phone changes yet.',
       body: (
         <>
-          <CheckProgress fraction={state.progress} />
+          <ValidationProgressBar fraction={state.progress} />
           {cancelButton}
         </>
       ),
     };
   }
-  if (state.status === 'refused') {
+  if (state.status === 'failed') {
     return {
       title: state.title,
       description: state.explanation,

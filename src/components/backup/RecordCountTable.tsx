@@ -30,18 +30,18 @@ const ROWS: { name: BackupCollectionName; label: string; isOptional?: boolean }[
 
 export function RecordCountTable({ backupCollections }: Props): ReactNode {
   const { colors, isLargeText } = useDisplay();
-  const [phoneCollections] = useState(useBackupStore((state) => state.getBackupCollections));
+  const [deviceCollections] = useState(useBackupStore((state) => state.getBackupCollections));
   const rows = ROWS.map((row) => ({
     ...row,
-    phoneCount: countRecords(phoneCollections[row.name]),
+    deviceCount: countRecords(deviceCollections[row.name]),
     backupCount: countRecords(backupCollections[row.name]),
-  })).filter((row) => !row.isOptional || row.phoneCount + row.backupCount > 0);
+  })).filter((row) => !row.isOptional || row.deviceCount + row.backupCount > 0);
 
   return (
     <View style={[styles.table, { backgroundColor: colors.surfaceVariant }]}>
       {!isLargeText && (
         <View aria-hidden style={styles.row}>
-          <AppText variant="secondaryBold" style={styles.phoneHeader}>
+          <AppText variant="secondaryBold" style={styles.deviceHeader}>
             This phone
           </AppText>
           <AppText variant="secondaryBold" style={styles.count}>
@@ -49,8 +49,8 @@ export function RecordCountTable({ backupCollections }: Props): ReactNode {
           </AppText>
         </View>
       )}
-      {rows.map(({ label, phoneCount, backupCount }) => {
-        const description = `${label}: ${phoneCount} on this phone, ${backupCount} in the backup`;
+      {rows.map(({ label, deviceCount, backupCount }) => {
+        const description = `${label}: ${deviceCount} on this phone, ${backupCount} in the backup`;
         return isLargeText ? (
           <AppText key={label} variant="secondary">
             {description}
@@ -60,7 +60,7 @@ export function RecordCountTable({ backupCollections }: Props): ReactNode {
             <AppText variant="secondary" style={styles.label}>
               {label}
             </AppText>
-            <AppText variant="secondary">{formatInteger(phoneCount)}</AppText>
+            <AppText variant="secondary">{formatInteger(deviceCount)}</AppText>
             <AppText variant="secondaryBold" style={styles.count}>
               {formatInteger(backupCount)}
             </AppText>
@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
   table: { gap: SPACING.xs + 2, padding: SPACING.md, borderRadius: RADII.field },
   row: { flexDirection: 'row' },
   label: { flex: 1 },
-  phoneHeader: { flex: 1, textAlign: 'right' },
+  deviceHeader: { flex: 1, textAlign: 'right' },
   count: { width: '26%', textAlign: 'right' },
 });

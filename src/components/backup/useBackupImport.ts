@@ -3,12 +3,12 @@ import { useRef, useState } from 'react';
 import { useSaveAttempt } from '@/components/hooks/useSaveAttempt';
 import type { ValidatedBackup } from '@/lib/backup/backupFile';
 import { parseBackupFile } from '@/lib/backup/parseBackupFile';
-import { BackupRefusalError } from '@/lib/backup/refusal';
+import { BackupValidationError } from '@/lib/backup/validationError';
 import { useBackupStore, useServices, useSnackbarStore } from '@/store/hooks';
 
 export type ImportState =
-  | { status: 'checking'; progress: number }
-  | { status: 'refused'; title: string; explanation: string }
+  | { status: 'validating'; progress: number }
+  | { status: 'failed'; title: string; explanation: string }
   | { status: 'ready' | 'replacing'; backup: ValidatedBackup };
 
 type BackupImport = {
@@ -32,28 +32,28 @@ export function useBackupImport(): BackupImport {
   const [state, setState] = useState<ImportState | null>(null);
   const controllerRef = useRef<AbortController>(null);
 
-  async function checkPickedFile(signal: AbortSignal): Promise<ImportState | null> {
+  async function validatePickedFile(signal: AbortSignal): Promise<ImportState | null> {
     try {
       const file = await filePicker.pickFile();
       if (!file) {
         return null;
       }
-      const onProgress = (progress: number): void => setState({ status: 'checking', progress });
+      const onProgress = (progress: number): void => setState({ status: 'validating', progress });
       onProgress(0);
       return {
         status: 'ready',
         backup: await parseBackupFile(file, { onProgress, signal }).finally(file.deleteCopy),
       };
     } catch (error) {
-      const { title, explanation } = error instanceof BackupRefusalError ? error : READ_FAILURE;
-      return { status: 'refused', title, explanation };
+      const { title, explanation } = error instanceof BackupValidationError ? error : READ_FAILURE;
+      return { status: 'failed', title, explanation };
     }
   }
 
   async function startImport(): Promise<void> {
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
-    const result = await checkPickedFile(signal);
+    const result = await validatePickedFile(signal);
     setState(signal.aborted ? null : result);
   }
 

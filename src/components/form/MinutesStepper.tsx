@@ -29,7 +29,7 @@ export function MinutesStepper({
   function addMinutes(offset: number): void {
     const nextMinutes = Math.min(max, Math.max(min, minutes + offset));
     onChange(nextMinutes);
-    accessibility.announce(formatCount(nextMinutes, 'minute'));
+    accessibility.announceMessage(formatCount(nextMinutes, 'minute'));
   }
 
   return (

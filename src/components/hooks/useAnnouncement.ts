@@ -8,7 +8,7 @@ export function useAnnouncement(message: string | undefined): void {
 
   useEffect(() => {
     if (message) {
-      accessibility.announce(message);
+      accessibility.announceMessage(message);
     }
   }, [accessibility, message]);
 }

@@ -15,7 +15,7 @@ type Props = {
   onNavigate: (routeName: string) => void;
 };
 
-/** Shows a pressed tab at once, and tells the router one frame later. */
+/** Shows a pressed tab immediately, and calls `onNavigate` after that frame. */
 export function TabSwitcher({ scenes, focusedRouteName, onNavigate }: Props): ReactNode {
   const canPreload = useCanPreload();
   const [pressedRouteName, setPressedRouteName] = useState<string | null>(null);

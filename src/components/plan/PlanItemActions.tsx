@@ -26,7 +26,7 @@ export function PlanItemActions({ plan, item }: Props): ReactNode {
   const showMessage = useSnackbarStore((state) => state.showMessage);
   const attemptSave = useSaveAttempt();
 
-  function offerUndo(text: string, undoChange: typeof undoSwap): void {
+  function showUndoMessage(text: string, undoChange: typeof undoSwap): void {
     const onPress = (): unknown => attemptSave(() => undoChange(plan.date, item.id));
     showMessage({ text, action: { label: 'Undo', onPress } });
   }
@@ -34,7 +34,7 @@ export function PlanItemActions({ plan, item }: Props): ReactNode {
   async function swapWithUndo(): Promise<void> {
     const replacement = await swapItem(plan.date, item.id);
     if (replacement) {
-      offerUndo(`Swapped for ${replacement.title}`, undoSwap);
+      showUndoMessage(`Swapped for ${replacement.title}`, undoSwap);
     } else {
       showMessage({ text: 'No other suggestions right now' });
     }
@@ -42,7 +42,7 @@ export function PlanItemActions({ plan, item }: Props): ReactNode {
 
   async function dismissWithUndo(state: DismissedState, text: string): Promise<void> {
     await dismissItem(plan.date, item.id, state);
-    offerUndo(text, reopenItem);
+    showUndoMessage(text, reopenItem);
   }
 
   function listActions(): ItemAction[] {

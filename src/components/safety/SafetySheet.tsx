@@ -8,7 +8,7 @@ import { SPACING } from '@/constants/layout';
 import { useAppSettingsStore } from '@/store/hooks';
 
 import { CareContactCall } from './CareContactCall';
-import { SafetyPoints } from './SafetyPoints';
+import { SafetyStatements } from './SafetyStatements';
 
 type Props = { onClose: () => void };
 
@@ -23,7 +23,7 @@ export function SafetySheet({ onClose }: Props): ReactNode {
   return (
     <BottomSheet title="Safety information" onClose={onClose}>
       {careContact && <CareContactCall contact={careContact} />}
-      <SafetyPoints />
+      <SafetyStatements />
       <View style={{ gap: SPACING.sm }}>
         <ActionButton
           label={careContact ? 'Change who to call' : 'Add someone to call'}

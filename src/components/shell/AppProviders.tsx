@@ -4,7 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useAppFonts } from '@/components/theme/useAppFonts';
 import type { Services } from '@/lib/services';
 import type { AppStores } from '@/store/appStores';
-import { launchAppStores } from '@/store/launch';
+import { loadAppStoresOnce } from '@/store/storeCache';
 
 import { ErrorScreen } from './ErrorScreen';
 import { StoresProvider } from './StoresProvider';
@@ -18,7 +18,7 @@ export function AppProviders({ services, children }: Props): ReactNode {
   const [stores, setStores] = useState<AppStores | 'loading' | 'failed'>('loading');
 
   const loadStores = useCallback(
-    () => launchAppStores(services).then(setStores, () => setStores('failed')),
+    () => loadAppStoresOnce(services).then(setStores, () => setStores('failed')),
     [services],
   );
 

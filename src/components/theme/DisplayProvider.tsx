@@ -17,7 +17,7 @@ type DisplayState = {
   fontScale: number;
   /** True when text is too large for side-by-side layouts at this screen width. */
   isLargeText: boolean;
-  /** True on a small phone and with enlarged text, where padding and decoration give way. */
+  /** True on a small phone and with enlarged text, which get less padding and decoration. */
   isNarrow: boolean;
   isMotionReduced: boolean;
 };

@@ -11,7 +11,7 @@ import { SessionMinutesSheet, type FinishRequest } from './SessionMinutesSheet';
 
 type Props = { timer: ActivityTimer };
 
-const ACKNOWLEDGEMENTS: Record<SessionOutcome, string> = {
+const OUTCOME_MESSAGES: Record<SessionOutcome, string> = {
   done: 'Noted. Take your time.',
   partial: 'Noted. Take your time.',
   stopped: 'Stopped. Rest for as long as you like.',
@@ -28,7 +28,7 @@ export function FinishControls({ timer }: Props): ReactNode {
     if (await attemptSave(() => finishTimer(result))) {
       setRequest(null);
       haptics.playSelection();
-      showMessage({ text: ACKNOWLEDGEMENTS[result.outcome] });
+      showMessage({ text: OUTCOME_MESSAGES[result.outcome] });
     }
   }
 

@@ -7,7 +7,7 @@ import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { getActivityTitle } from '@/lib/activity/labels';
 import { useActivity, useTimerStore } from '@/store/hooks';
 
-/** The way back to a running or paused timer. Renders nothing without one. */
+/** Links to a running or paused timer. Renders nothing without one. */
 export function OpenTimerCard(): ReactNode {
   const timer = useTimerStore((state) => state.timer);
   const activity = useActivity(timer?.activityId);

@@ -54,11 +54,11 @@ export function ActionButton({
 }: Props): ReactNode {
   const { colors, isLargeText } = useDisplay();
   const { isPending, runAction } = usePendingAction();
-  const [isSlow] = useDebounce(isPending, BUSY_INDICATOR_DELAY_MS);
+  const [hasDelayElapsed] = useDebounce(isPending, BUSY_INDICATOR_DELAY_MS);
   const { content, background, border } = VARIANT_COLORS[variant];
 
   function renderIcon(): ReactNode {
-    if (isPending && isSlow) {
+    if (isPending && hasDelayElapsed) {
       return <BusyIndicator color={content} />;
     }
     return (

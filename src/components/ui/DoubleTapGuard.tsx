@@ -7,12 +7,14 @@ const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /** Covers its parent briefly when `contentKey` changes, so a second tap cannot hit new content. */
 export function DoubleTapGuard({ contentKey, isActiveOnMount }: Props): ReactNode {
-  const [settledKey, setSettledKey] = useState(isActiveOnMount ? null : contentKey);
+  const [debouncedKey, setDebouncedKey] = useState(isActiveOnMount ? null : contentKey);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setSettledKey(contentKey), DOUBLE_TAP_INTERVAL_MS);
+    const timeoutId = setTimeout(() => setDebouncedKey(contentKey), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timeoutId);
   }, [contentKey]);
 
-  return contentKey !== settledKey && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  return (
+    contentKey !== debouncedKey && <View collapsable={false} style={StyleSheet.absoluteFill} />
+  );
 }

@@ -6,7 +6,7 @@ import { SurfaceCard } from './SurfaceCard';
 
 type Props = { title: string; description: string; children?: ReactNode };
 
-/** Something that needs the user's attention. `children` are its buttons. */
+/** A card with the alert role. `children` are its buttons. */
 export function NoticeCard({ title, description, children }: Props): ReactNode {
   return (
     <SurfaceCard role="alert" background="joyContainer">

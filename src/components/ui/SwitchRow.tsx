@@ -15,7 +15,7 @@ type Props = {
   onChange: (value: boolean) => void;
 };
 
-/** The whole row is the switch, which a numb finger hits more easily than a native one. */
+/** The whole row is the switch, which makes a larger touch target than a native `Switch`. */
 export function SwitchRow({ title, subtitle, value, onChange }: Props): ReactNode {
   const { colors } = useDisplay();
 

@@ -24,7 +24,7 @@ export function createAnalytics({ transport, getNow, getSettings }: Dependencies
       const { analyticsEnabled, hasSeenSetup } = getSettings();
       if (analyticsEnabled && hasSeenSetup) {
         const event = { name, timestamp: getNow().toISOString() };
-        // The screen responds to the tap first.
+        // Starting a request must not delay the frame that responds to a tap.
         waitForNextFrame().then(() => transport.sendEvent(event));
       }
     },

@@ -1,5 +1,5 @@
 import type { BackupCollectionName, BackupCollections } from './backupFile';
-import { BackupRefusalError } from './refusal';
+import { BackupValidationError } from './validationError';
 import { formatCollectionNames } from '../storage/labels';
 
 const NAMES_WITH_IDS = [
@@ -13,38 +13,38 @@ const NAMES_WITH_IDS = [
 ] as const;
 const NAMES_WITH_UNIQUE_DATES = ['checkIns', 'plans', 'monitorEntries'] as const;
 
-function refuseDuplicates(name: BackupCollectionName, noun: string, values: string[]): void {
+function assertUniqueValues(name: BackupCollectionName, noun: string, values: string[]): void {
   if (new Set(values).size < values.length) {
-    throw new BackupRefusalError(
+    throw new BackupValidationError(
       `The same ${noun} appears twice in your ${formatCollectionNames([name])}.`,
     );
   }
 }
 
 /**
- * Throws a `BackupRefusalError` for a repeated id, or a repeated date where one per day is allowed.
+ * Throws a `BackupValidationError` for a repeated id, or a repeated date where one per day is allowed.
  */
 export function checkUniqueness(collections: BackupCollections): void {
   for (const name of NAMES_WITH_IDS) {
-    refuseDuplicates(
+    assertUniqueValues(
       name,
       'record',
       collections[name].map(({ id }) => id),
     );
   }
   for (const { items } of collections.plans) {
-    refuseDuplicates(
+    assertUniqueValues(
       'plans',
       'item',
       items.map(({ id }) => id),
     );
   }
   for (const name of NAMES_WITH_UNIQUE_DATES) {
-    refuseDuplicates(
+    assertUniqueValues(
       name,
       'day',
       collections[name].map(({ date }) => date),
     );
   }
-  refuseDuplicates('treatmentDates', 'day', collections.treatmentDates);
+  assertUniqueValues('treatmentDates', 'day', collections.treatmentDates);
 }

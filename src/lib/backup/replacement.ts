@@ -19,6 +19,6 @@ export function getRestoredCollections(
 }
 
 /** Returns what "Delete all data" stores: nothing but the analytics choice. */
-export function getErasedCollections({ settings: { analyticsEnabled } }: Collections): Collections {
+export function getResetCollections({ settings: { analyticsEnabled } }: Collections): Collections {
   return { ...EMPTY_COLLECTIONS, settings: { ...EMPTY_COLLECTIONS.settings, analyticsEnabled } };
 }

@@ -7,7 +7,7 @@ import {
   type BackupCollections,
 } from './backupFile';
 import { COLLECTION_RULES, type JsonObject } from './collectionRules';
-import { BackupRefusalError } from './refusal';
+import { BackupValidationError } from './validationError';
 import { formatCollectionNames } from '../storage/labels';
 
 export type ValidationOptions = {
@@ -19,7 +19,7 @@ export type ValidationOptions = {
 /** Validation blocks the UI, so it yields to the event loop after this many records. */
 const BATCH_SIZE = 200;
 
-const FAULTS_BY_ERROR_TYPE: Record<string, string> = {
+const REASONS_BY_ERROR_TYPE: Record<string, string> = {
   optionality: 'has a part missing',
   nullable: 'has a part missing',
   required: 'has a part missing',
@@ -47,8 +47,8 @@ function validateRecord(name: BackupCollectionName, record: unknown, index?: num
   } catch (error) {
     const errorType = ValidationError.isError(error) ? error.type : undefined;
     const subject = index === undefined ? 'The record of' : `Record ${index + 1} of`;
-    const fault = FAULTS_BY_ERROR_TYPE[errorType ?? ''] ?? "has a value that can't be read";
-    throw new BackupRefusalError(`${subject} your ${formatCollectionNames([name])} ${fault}.`);
+    const reason = REASONS_BY_ERROR_TYPE[errorType ?? ''] ?? "has a value that can't be read";
+    throw new BackupValidationError(`${subject} your ${formatCollectionNames([name])} ${reason}.`);
   }
 }
 
@@ -56,14 +56,14 @@ function readCollection(file: JsonObject, name: BackupCollectionName): unknown {
   const { isList, valueWhenAbsent } = COLLECTION_RULES[name];
   const value = file[name] === undefined ? valueWhenAbsent : file[name];
   if (value === undefined || isList !== Array.isArray(value)) {
-    throw new BackupRefusalError(
+    throw new BackupValidationError(
       `The part that holds your ${formatCollectionNames([name])} is missing.`,
     );
   }
   return value;
 }
 
-/** Rejects with a `BackupRefusalError` for the first missing collection or invalid record. */
+/** Rejects with a `BackupValidationError` for the first missing collection or invalid record. */
 export async function validateCollections(
   file: JsonObject,
   { onProgress, signal }: ValidationOptions,

@@ -7,31 +7,41 @@ import type { CalendarRange } from './dateRange';
 /** Dates in the year of this date are formatted without their year. Null always shows the year. */
 export type ReferenceDate = CalendarDate | null;
 
-export function isInReferenceYear(date: CalendarDate, today: ReferenceDate): boolean {
-  return date.slice(0, 4) === today?.slice(0, 4);
+export function isInReferenceYear(date: CalendarDate, referenceDate: ReferenceDate): boolean {
+  return date.slice(0, 4) === referenceDate?.slice(0, 4);
 }
 
-function formatWithOptionalYear(date: CalendarDate, today: ReferenceDate, pattern: string): string {
-  return format(parseISO(date), isInReferenceYear(date, today) ? pattern : `${pattern} yyyy`);
+function formatWithOptionalYear(
+  date: CalendarDate,
+  referenceDate: ReferenceDate,
+  pattern: string,
+): string {
+  return format(
+    parseISO(date),
+    isInReferenceYear(date, referenceDate) ? pattern : `${pattern} yyyy`,
+  );
 }
 
-/** Returns "Tuesday 9 March", with the year when it differs from that of `today`. */
-export function formatLongDate(date: CalendarDate, today: ReferenceDate): string {
-  return formatWithOptionalYear(date, today, 'EEEE d MMMM');
+/** Returns "Tuesday 9 March", with the year when it differs from that of `referenceDate`. */
+export function formatLongDate(date: CalendarDate, referenceDate: ReferenceDate): string {
+  return formatWithOptionalYear(date, referenceDate, 'EEEE d MMMM');
 }
 
-/** Returns "9 Mar", with the year when it differs from that of `today`. */
-export function formatShortDate(date: CalendarDate, today: ReferenceDate): string {
-  return formatWithOptionalYear(date, today, 'd MMM');
+/** Returns "9 Mar", with the year when it differs from that of `referenceDate`. */
+export function formatShortDate(date: CalendarDate, referenceDate: ReferenceDate): string {
+  return formatWithOptionalYear(date, referenceDate, 'd MMM');
 }
 
-/** Returns "3 Mar – 9 Mar", with years unless the range is wholly in the year of `today`. */
-export function formatCalendarRange({ start, end }: CalendarRange, today: ReferenceDate): string {
+/** Returns "3 Mar – 9 Mar", with years unless the range is wholly in the year of `referenceDate`. */
+export function formatCalendarRange(
+  { start, end }: CalendarRange,
+  referenceDate: ReferenceDate,
+): string {
   if (start === end) {
-    return formatShortDate(end, today);
+    return formatShortDate(end, referenceDate);
   }
   const isSingleYear = isInReferenceYear(start, end);
-  return `${formatShortDate(start, end)} – ${formatShortDate(end, isSingleYear ? today : null)}`;
+  return `${formatShortDate(start, end)} – ${formatShortDate(end, isSingleYear ? referenceDate : null)}`;
 }
 
 /** Returns the local time of an ISO `timestamp` as "09:41". */

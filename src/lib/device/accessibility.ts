@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import type { AccessibilityService } from '../services';
 
 export const deviceAccessibility: AccessibilityService = {
-  announce: (message) => {
+  announceMessage: (message) => {
     // Unless it is queued, VoiceOver drops an announcement that coincides with a focus change.
     AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
   },

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { parseBackupFile } from '@/lib/backup/parseBackupFile';
-import { BackupRefusalError } from '@/lib/backup/refusal';
+import { BackupValidationError } from '@/lib/backup/validationError';
 
 import { buildPickedFile, buildReflection } from '../../builders';
 import minimalBackup from '../../fixtures/backup-v1-minimal.json';
@@ -65,7 +65,7 @@ it('imports a mutated backup whole, or refuses it and changes nothing', () =>
       ]);
 
       if (result.status === 'rejected') {
-        expect(result.reason).toBeInstanceOf(BackupRefusalError);
+        expect(result.reason).toBeInstanceOf(BackupValidationError);
         expect(storage.rows).toEqual(oldRows);
       } else {
         const { format, schemaVersion, exportedAt, settings, ...records } = JSON.parse(text);

@@ -29,7 +29,7 @@ const ACTIONS = {
   resumeTimer: ({ state }) => state.resumeTimer(),
   finishTimer: ({ state, index }) =>
     state.finishTimer({ outcome: ['done', 'partial', 'stopped'][index % 3], minutesDone: 1 }),
-  passMidnight: () => jest.advanceTimersByTime(24 * 3_600_000),
+  advanceOneDay: () => jest.advanceTimersByTime(24 * 3_600_000),
   restart: ({ restartStores }) => restartStores(),
 };
 

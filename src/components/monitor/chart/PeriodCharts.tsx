@@ -13,8 +13,8 @@ const MAX_DAYS_PER_CHART = 92;
 
 /** One chart, or several stacked ones for a long period, across the width of a card. */
 export function PeriodCharts({ days, ...chartProps }: Props): ReactNode {
-  const window = useWindowDimensions();
-  const width = Math.min(window.width, MAX_CONTENT_WIDTH) - 2 * (SPACING.md + SPACING.sm);
+  const { width: windowWidth } = useWindowDimensions();
+  const width = Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * (SPACING.md + SPACING.sm);
 
   return (
     <View style={styles.charts}>

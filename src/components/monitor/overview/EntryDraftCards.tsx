@@ -9,7 +9,7 @@ import { useCurrentDate, useDraftStore } from '@/store/hooks';
 
 import { openEntryForm } from '../openEntryForm';
 
-/** Links to each unsaved entry, which would otherwise be out of sight once its day has passed. */
+/** Links to each unsaved entry, because the entry form opens only the draft of its own date. */
 export function EntryDraftCards(): ReactNode {
   const today = useCurrentDate();
   const dates = useDraftStore(

@@ -27,10 +27,10 @@ export function SummaryActions({ summary }: Props): ReactNode {
     dismissMessage();
     setActiveAction(action);
     try {
-      const document = createSummaryDocument(summary);
+      const htmlDocument = createSummaryDocument(summary);
       if (action === 'share_summary') {
-        await printer.sharePdf(document);
-      } else if ((await printer.printDocument(document)) === 'cancelled') {
+        await printer.sharePdf(htmlDocument);
+      } else if ((await printer.printDocument(htmlDocument)) === 'cancelled') {
         showMessage({ text: 'Printing cancelled' });
       }
     } catch {

@@ -13,7 +13,7 @@ import { PeriodCharts } from '../chart/PeriodCharts';
 
 type Props = { summary: AppointmentSummary; itemKey: ItemKey };
 
-/** Longer periods are charted, because a cell per day would no longer read at a glance. */
+/** Longer periods are charted, because a cell per day would take more than three rows. */
 const MAX_STRIP_DAY_COUNT = 42;
 
 export function SummaryItemSection({ summary, itemKey }: Props): ReactNode {

@@ -6,7 +6,7 @@ import { RADII } from '@/constants/layout';
 
 type Props = { fraction: number };
 
-export function CheckProgress({ fraction }: Props): ReactNode {
+export function ValidationProgressBar({ fraction }: Props): ReactNode {
   const { colors } = useDisplay();
   const percent = Math.round(fraction * 100);
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ContentRow, type ContentRowProps } from '@/components/ui/ContentRow';
 import { SPACING } from '@/constants/layout';
 
-const SAFETY_POINTS: ContentRowProps[] = [
+const SAFETY_STATEMENTS: ContentRowProps[] = [
   {
     badge: { icon: 'leaf-outline', tone: 'movement' },
     title: 'For wellbeing only',
@@ -23,10 +23,10 @@ const SAFETY_POINTS: ContentRowProps[] = [
   },
 ];
 
-export function SafetyPoints(): ReactNode {
+export function SafetyStatements(): ReactNode {
   return (
     <View style={styles.list}>
-      {SAFETY_POINTS.map((point) => (
+      {SAFETY_STATEMENTS.map((point) => (
         <ContentRow key={point.title} {...point} />
       ))}
     </View>

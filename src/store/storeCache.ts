@@ -8,7 +8,7 @@ const storesByServices = new WeakMap<Services, Promise<AppStores>>();
  * Loads the stores once per process, or again after a failure. Android remounts the app when the
  * font size changes, and a second database would race the first one's pending writes.
  */
-export function launchAppStores(services: Services): Promise<AppStores> {
+export function loadAppStoresOnce(services: Services): Promise<AppStores> {
   let stores = storesByServices.get(services);
   if (!stores) {
     stores = loadAppStores(services);
