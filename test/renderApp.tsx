@@ -4,7 +4,7 @@ import { Dimensions } from 'react-native';
 
 import { AppProviders } from '@/components/shell/AppProviders';
 
-import { TODAY } from './builders';
+import { buildBaseline, TODAY } from './builders';
 import { createFakeServices } from './fakes/services';
 import { copyStorage } from './fakes/storage';
 import { createSeededStorage, loadStoredCollections } from './storedCollections';
@@ -38,7 +38,7 @@ export async function renderApp({
 
   return {
     services,
-    loadStored: () => loadStoredCollections(services.storage),
+    loadCollections: () => loadStoredCollections(services.storage),
     /** Simulates process death: nothing that unmounting writes reaches the next launch. */
     restartApp: (options = {}) => {
       const persistedStorage = copyStorage(services.storage);
@@ -46,4 +46,12 @@ export async function renderApp({
       return renderApp({ storage: persistedStorage, now: Date.now(), ...options });
     },
   };
+}
+
+/** Launches on the Monitor tab, with a baseline unless `collections` replaces it. */
+export function renderMonitor(collections = {}) {
+  return renderApp({
+    initialUrl: '/monitor',
+    collections: { baseline: buildBaseline(), ...collections },
+  });
 }

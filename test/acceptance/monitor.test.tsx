@@ -59,14 +59,14 @@ describe('8. Monitor records and the plan', () => {
   }
 
   async function generateActivityIds(recordInMonitor) {
-    const { loadStored } = await renderApp({
+    const { loadCollections } = await renderApp({
       initialUrl: '/monitor',
       collections: { baseline: buildBaseline() },
     });
     await recordInMonitor?.();
     await openTab('Today');
     await checkInWithEnergy(4);
-    const { plans } = await loadStored();
+    const { plans } = await loadCollections();
     screen.unmount();
     return plans[0].items.map((item) => item.activityId);
   }

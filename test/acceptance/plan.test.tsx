@@ -30,9 +30,9 @@ describe('1. fresh install', () => {
   });
 
   it('stores setupDeferred after "Skip for now"', async () => {
-    const { loadStored } = await skipSetup();
+    const { loadCollections } = await skipSetup();
 
-    expect((await loadStored()).settings.setupDeferred).toBe(true);
+    expect((await loadCollections()).settings.setupDeferred).toBe(true);
   });
 
   it('has "I understand" as the only button on the safety screen', async () => {
@@ -43,25 +43,39 @@ describe('1. fresh install', () => {
 });
 
 it('2. plans three low-energy items from a check-in with energy 2 only', async () => {
-  const { loadStored } = await renderApp();
+  const { loadCollections } = await renderApp();
 
   await checkInWithEnergy(2);
 
-  const [plan] = (await loadStored()).plans;
+  const [plan] = (await loadCollections()).plans;
   expect(plan.items.map((item) => findActivity([], item.activityId).energyLevel)).toEqual([
     'low',
     'low',
     'low',
   ]);
+});
+
+it('2. shows three items to start after a check-in with energy 2 only', async () => {
+  await renderApp();
+
+  await checkInWithEnergy(2);
+
   expect(screen.getAllByRole('button', { name: /^Start / })).toHaveLength(3);
 });
 
-it('3. shows a swapped item beside a new, different one', async () => {
+it('3. shows a swapped item as swapped', async () => {
   await renderApp({ initialUrl: '/plan', collections: buildPlannedDay() });
 
   await pressButton('Swap Watch the sky');
 
   expect(screen.getByText('Swapped')).toBeOnTheScreen();
+});
+
+it('3. offers a different activity after a swap', async () => {
+  await renderApp({ initialUrl: '/plan', collections: buildPlannedDay() });
+
+  await pressButton('Swap Watch the sky');
+
   expect(screen.getByRole('button', { name: /^Start / })).not.toHaveAccessibleName(
     'Start Watch the sky',
   );
@@ -79,9 +93,11 @@ describe('4. partly done with 3 of 4 minutes', () => {
   }
 
   it('stores a partial session', async () => {
-    const { loadStored } = await savePartialSession();
+    const { loadCollections } = await savePartialSession();
 
-    expect((await loadStored()).sessions).toMatchObject([{ outcome: 'partial', minutesDone: 3 }]);
+    expect((await loadCollections()).sessions).toMatchObject([
+      { outcome: 'partial', minutesDone: 3 },
+    ]);
   });
 
   it('shows the session in History', async () => {
@@ -109,9 +125,9 @@ describe('10. reflection on a rest day', () => {
   }
 
   it('is saved and linked to the plan', async () => {
-    const { loadStored } = await reflectOnRestDay();
+    const { loadCollections } = await reflectOnRestDay();
 
-    expect((await loadStored()).reflections).toMatchObject([
+    expect((await loadCollections()).reflections).toMatchObject([
       { planId: 'rest-plan', feeling: 'tiring', text: 'Slept until noon' },
     ]);
   });

@@ -36,7 +36,7 @@ it("9. shows only one date's reflections under those two History filters", async
 
 it('11. restores every record after export, delete all and import', async () => {
   const collections = createSampleCollections(TODAY, 14);
-  const { services, loadStored } = await renderApp({ initialUrl: '/settings', collections });
+  const { services, loadCollections } = await renderApp({ initialUrl: '/settings', collections });
 
   await pressButton(/^Export backup/);
   const [exportedFile] = services.sharing.shareFile.mock.lastCall;
@@ -45,7 +45,9 @@ it('11. restores every record after export, delete all and import', async () => 
   await pickBackupFile(services, exportedFile.text, /^Restore from a backup/);
   await pressButton('Replace all');
 
-  expect(selectBackupCollections(await loadStored())).toEqual(selectBackupCollections(collections));
+  expect(selectBackupCollections(await loadCollections())).toEqual(
+    selectBackupCollections(collections),
+  );
 });
 
 it('12. sends no event once analytics are off', async () => {

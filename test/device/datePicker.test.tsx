@@ -38,11 +38,11 @@ describe('Android', () => {
   });
 
   it('selects the local date', async () => {
-    const { loadStored } = await openPicker(AndroidDatePicker);
+    const { loadCollections } = await openPicker(AndroidDatePicker);
 
     await act(async () => getDialogOptions().onValueChange({}, new Date('2027-03-03T00:00')));
 
-    expect((await loadStored()).treatmentDates).toEqual(['2027-03-03']);
+    expect((await loadCollections()).treatmentDates).toEqual(['2027-03-03']);
   });
 
   it.each(['onDismiss', 'onError'])('opens again after %s', async (callbackName) => {
@@ -70,11 +70,11 @@ describe('iOS', () => {
     ['Choose', ['2027-03-03']],
     ['Cancel', []],
   ])('after a day is tapped, %s stores %j', async (buttonName, expectedDates) => {
-    const { loadStored } = await openPicker(IosDatePicker);
+    const { loadCollections } = await openPicker(IosDatePicker);
 
     await act(async () => getCalendarProps().onValueChange({}, new Date('2027-03-03T00:00')));
     await pressButton(buttonName);
 
-    expect((await loadStored()).treatmentDates).toEqual(expectedDates);
+    expect((await loadCollections()).treatmentDates).toEqual(expectedDates);
   });
 });

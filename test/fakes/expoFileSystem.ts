@@ -74,3 +74,15 @@ export class Directory {
       .forEach((uri) => fileContents.delete(uri));
   }
 }
+
+export function addCachedFile(directoryName, text) {
+  const uri = `file:///cache/${directoryName}/generated-name`;
+  directoryUris.add(`file:///cache/${directoryName}`);
+  fileContents.set(uri, text);
+  return uri;
+}
+
+export function clearFileSystem() {
+  fileContents.clear();
+  directoryUris.clear();
+}

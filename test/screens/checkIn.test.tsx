@@ -35,7 +35,7 @@ it('asks for energy when none is selected', async () => {
 });
 
 it('stores the optional answers', async () => {
-  const { loadStored } = await renderApp();
+  const { loadCollections } = await renderApp();
   await openOptionalSteps();
 
   await selectRadio('Restless, 2 of 5');
@@ -45,13 +45,13 @@ it('stores the optional answers', async () => {
   await selectRadio('Mild');
   await pressButton('Show my plan');
 
-  expect((await loadStored()).checkIns).toMatchObject([
+  expect((await loadCollections()).checkIns).toMatchObject([
     { energy: 3, sleep: 2, clarity: 5, symptomLoad: 'mild' },
   ]);
 });
 
 it('stores null for each skipped step, even after a selection', async () => {
-  const { loadStored } = await renderApp();
+  const { loadCollections } = await renderApp();
   await openOptionalSteps();
 
   await selectRadio('Restless, 2 of 5');
@@ -59,10 +59,20 @@ it('stores null for each skipped step, even after a selection', async () => {
   await pressButton('Skip');
   await pressButton('Skip');
 
-  expect(screen).toHavePathname('/plan');
-  expect((await loadStored()).checkIns).toMatchObject([
+  expect((await loadCollections()).checkIns).toMatchObject([
     { energy: 3, sleep: null, clarity: null, symptomLoad: null },
   ]);
+});
+
+it('shows the plan after the last optional step', async () => {
+  await renderApp();
+  await openOptionalSteps();
+
+  await pressButton('Next');
+  await pressButton('Next');
+  await pressButton('Skip');
+
+  expect(screen).toHavePathname('/plan');
 });
 
 it('returns to the previous step on Back', async () => {
@@ -76,20 +86,23 @@ it('returns to the previous step on Back', async () => {
 
 describe('repeat check-in', () => {
   it('replaces the earlier check-in', async () => {
-    const { loadStored } = await renderApp({ initialUrl: '/plan', collections: buildPlannedDay() });
+    const { loadCollections } = await renderApp({
+      initialUrl: '/plan',
+      collections: buildPlannedDay(),
+    });
 
     await checkInWithEnergy(4);
 
-    expect((await loadStored()).checkIns).toMatchObject([{ energy: 4 }]);
+    expect((await loadCollections()).checkIns).toMatchObject([{ energy: 4 }]);
   });
 
   it('keeps a finished item and fills up to the new count', async () => {
     const collections = buildPlannedDay({ items: [buildPlanItem({ state: 'done' })] });
-    const { loadStored } = await renderApp({ initialUrl: '/plan', collections });
+    const { loadCollections } = await renderApp({ initialUrl: '/plan', collections });
 
     await checkInWithEnergy(3);
 
-    const [plan] = (await loadStored()).plans;
+    const [plan] = (await loadCollections()).plans;
     expect(plan.items.map((item) => item.state)).toEqual([
       'done',
       'suggested',
@@ -102,12 +115,12 @@ describe('repeat check-in', () => {
 describe('midnight', () => {
   it("leaves yesterday's check-in and plan unchanged", async () => {
     const collections = buildPlannedDay();
-    const { loadStored } = await renderApp({ collections, now: '2027-03-09T23:59' });
+    const { loadCollections } = await renderApp({ collections, now: '2027-03-09T23:59' });
 
     await advanceTime(120_000);
     await checkInWithEnergy(5);
 
-    expect(await loadStored()).toMatchObject({
+    expect(await loadCollections()).toMatchObject({
       checkIns: [collections.checkIns[0], { date: '2027-03-10', energy: 5 }],
       plans: [collections.plans[0], { date: '2027-03-10' }],
     });

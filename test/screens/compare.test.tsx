@@ -94,12 +94,19 @@ describe('custom ranges', () => {
     ).toBeOnTheScreen();
   });
 
-  it('refuses a reversed range', async () => {
+  it('shows an error for a reversed range', async () => {
     await renderCompare();
 
     await selectRangeA('2027-02-03', '2027-02-01');
 
     expect(screen.getByText(/^The first day is after the last day/)).toBeOnTheScreen();
+  });
+
+  it('shows no comparison for a reversed range', async () => {
+    await renderCompare();
+
+    await selectRangeA('2027-02-03', '2027-02-01');
+
     expect(screen.queryByTestId('fatigue-comparison')).toBeNull();
   });
 });

@@ -38,33 +38,43 @@ describe.each([
   {
     timeZone: 'Europe/Berlin',
     today: '2027-03-29',
-    changeDay: '28 Mar',
+    transitionDay: '28 Mar',
     expectedRange: '23 Mar – 29 Mar',
   },
   {
     timeZone: 'America/Los_Angeles',
     today: '2027-03-15',
-    changeDay: '14 Mar',
+    transitionDay: '14 Mar',
     expectedRange: '9 Mar – 15 Mar',
   },
   {
     timeZone: 'Pacific/Auckland',
     today: '2027-04-05',
-    changeDay: '4 Apr',
+    transitionDay: '4 Apr',
     expectedRange: '30 Mar – 5 Apr',
   },
-])('in $timeZone', ({ timeZone, today, changeDay, expectedRange }) => {
+])('in $timeZone', ({ timeZone, today, transitionDay, expectedRange }) => {
   beforeEach(() => setTimeZone(timeZone));
 
-  it('charts the day of the clock change within a seven-day range', async () => {
-    await renderWithBaseline(`${today}T00:30`, '/monitor');
+  describe('an entry on the day of a daylight saving transition', () => {
+    async function saveEntryAndOpenCompare() {
+      await renderWithBaseline(`${today}T00:30`, '/monitor');
+      await pressButton(new RegExp(`^Sunday ${transitionDay}`));
+      await saveFatigueEntry();
+      await pressButton('Compare');
+    }
 
-    await pressButton(new RegExp(`^Sunday ${changeDay}`));
-    await saveFatigueEntry();
-    await pressButton('Compare');
+    it('is counted in a range of seven days', async () => {
+      await saveEntryAndOpenCompare();
 
-    expect(screen.getByText(`${expectedRange} (1 of 7 days recorded)`)).toBeOnTheScreen();
-    expect(screen.getByLabelText(new RegExp(`${changeDay}: 3`))).toBeOnTheScreen();
+      expect(screen.getByText(`${expectedRange} (1 of 7 days recorded)`)).toBeOnTheScreen();
+    });
+
+    it('is charted on its own day', async () => {
+      await saveEntryAndOpenCompare();
+
+      expect(screen.getByLabelText(new RegExp(`${transitionDay}: 3`))).toBeOnTheScreen();
+    });
   });
 
   describe('a form opened at 23:58 and saved at 00:02', () => {
@@ -77,9 +87,9 @@ describe.each([
     }
 
     it('saves to the displayed date', async () => {
-      const { loadStored } = await saveAcrossMidnight();
+      const { loadCollections } = await saveAcrossMidnight();
 
-      expect((await loadStored()).monitorEntries).toMatchObject([{ date: '2027-03-09' }]);
+      expect((await loadCollections()).monitorEntries).toMatchObject([{ date: '2027-03-09' }]);
     });
 
     it('returns to Today with the new date', async () => {

@@ -4,7 +4,7 @@ import { buildBaseline, buildPlannedDay } from '../builders';
 import { renderApp } from '../renderApp';
 import { doubleTapButton, enterText, openLink, pressButton, selectRadio } from '../userActions';
 
-it.each([
+describe.each([
   { url: '/reflection', collectionName: 'reflections', fillForm: () => selectRadio('Calm') },
   {
     url: '/monitor/entry',
@@ -21,18 +21,29 @@ it.each([
     collectionName: 'questions',
     fillForm: () => enterText('What would you like to ask?', 'When?'),
   },
-])('saves one record and goes back once from $url', async ({ url, collectionName, fillForm }) => {
-  const { loadStored } = await renderApp({
-    initialUrl: '/settings',
-    collections: { baseline: buildBaseline() },
+])('Save on $url', ({ url, collectionName, fillForm }) => {
+  async function doubleTapSave() {
+    const app = await renderApp({
+      initialUrl: '/settings',
+      collections: { baseline: buildBaseline() },
+    });
+    await openLink(url);
+    await fillForm();
+    await doubleTapButton(/^Save /);
+    return app;
+  }
+
+  it('stores one record', async () => {
+    const { loadCollections } = await doubleTapSave();
+
+    expect((await loadCollections())[collectionName]).toHaveLength(1);
   });
-  await openLink(url);
-  await fillForm();
 
-  await doubleTapButton(/^Save /);
+  it('goes back once', async () => {
+    await doubleTapSave();
 
-  expect((await loadStored())[collectionName]).toHaveLength(1);
-  expect(screen).toHavePathname('/settings');
+    expect(screen).toHavePathname('/settings');
+  });
 });
 
 it.each(['/monitor/baseline', '/settings/preferences'])('goes back once from %s', async (url) => {
@@ -63,23 +74,31 @@ it('opens one timer screen from Start', async () => {
   expect(screen).toHavePathname('/plan');
 });
 
-it.each([
-  [[], 'Done'],
-  [['Partly done'], 'Save'],
-])(
-  'saves one session and returns to the plan after %j then %s',
-  async (earlierButtons, buttonName) => {
-    const { loadStored } = await renderApp({ initialUrl: '/plan', collections: buildPlannedDay() });
-    for (const name of ['Start Watch the sky', ...earlierButtons]) {
+describe.each([
+  { earlierButtonNames: [], buttonName: 'Done' },
+  { earlierButtonNames: ['Partly done'], buttonName: 'Save' },
+])('$buttonName on the timer', ({ earlierButtonNames, buttonName }) => {
+  async function doubleTapFinish() {
+    const app = await renderApp({ initialUrl: '/plan', collections: buildPlannedDay() });
+    for (const name of ['Start Watch the sky', ...earlierButtonNames]) {
       await pressButton(name);
     }
-
     await doubleTapButton(buttonName);
+    return app;
+  }
 
-    expect((await loadStored()).sessions).toHaveLength(1);
+  it('stores one session', async () => {
+    const { loadCollections } = await doubleTapFinish();
+
+    expect((await loadCollections()).sessions).toHaveLength(1);
+  });
+
+  it('returns to the plan', async () => {
+    await doubleTapFinish();
+
     expect(screen).toHavePathname('/plan');
-  },
-);
+  });
+});
 
 it('opens one share sheet from Export backup', async () => {
   const { services } = await renderApp({ initialUrl: '/settings' });

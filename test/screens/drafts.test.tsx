@@ -103,20 +103,20 @@ describe.each([
     });
 
     it('is removed from storage', async () => {
-      const { loadStored } = await discardDraft();
+      const { loadCollections } = await discardDraft();
 
-      expect((await loadStored()).drafts).toEqual([]);
+      expect((await loadCollections()).drafts).toEqual([]);
     });
   });
 
   it.each([0, 500])('leaves no draft when saved after %d ms', async (delayMs) => {
-    const { loadStored } = await fillForm();
+    const { loadCollections } = await fillForm();
     await advanceTime(delayMs);
 
     await pressButton(/^Save /);
     await advanceTime(5000);
 
-    expect((await loadStored()).drafts).toEqual([]);
+    expect((await loadCollections()).drafts).toEqual([]);
   });
 });
 
@@ -125,10 +125,15 @@ it('saves a reflection drafted before midnight to its own date', async () => {
   await selectRadio('Hard');
   await advanceTime(500);
 
-  const { loadStored } = await restartApp({ initialUrl: '/reflection', now: '2027-03-10T08:00' });
+  const { loadCollections } = await restartApp({
+    initialUrl: '/reflection',
+    now: '2027-03-10T08:00',
+  });
   await pressButton('Save reflection');
 
-  expect((await loadStored()).reflections).toMatchObject([{ date: '2027-03-09', feeling: 'hard' }]);
+  expect((await loadCollections()).reflections).toMatchObject([
+    { date: '2027-03-09', feeling: 'hard' },
+  ]);
 });
 
 it("links to yesterday's unsaved entry from the Monitor tab", async () => {
@@ -158,12 +163,12 @@ it.each([
     questions: [{ id: 'saved', text: 'Can I travel?' }],
     careContact: { name: 'Ward 4', phoneNumber: '111' },
   };
-  const { loadStored } = await renderApp({ initialUrl, collections });
+  const { loadCollections } = await renderApp({ initialUrl, collections });
   await enterText(fieldLabel, 'Changed');
   await advanceTime(500);
 
   await pressButton(/^Save /);
   await advanceTime(5000);
 
-  expect((await loadStored()).drafts).toEqual([]);
+  expect((await loadCollections()).drafts).toEqual([]);
 });

@@ -49,14 +49,14 @@ describe('safety introduction', () => {
 
 describe('setup', () => {
   it('stores the chosen preferences', async () => {
-    const { loadStored } = await renderFreshInstall();
+    const { loadCollections } = await renderFreshInstall();
     await pressButton('I understand');
 
     await toggleCheckbox('Joy');
     await pressButton('Shorter');
     await pressButton('Save and continue');
 
-    expect((await loadStored()).settings).toMatchObject({
+    expect((await loadCollections()).settings).toMatchObject({
       preferredCategories: ['joy'],
       maxMinutes: 15,
       setupDeferred: false,

@@ -88,23 +88,23 @@ it.each([
   [/^Reflection/, { reflections: [] }],
   [/^Monitor entry/, { monitorEntries: [] }],
 ])('deleting the row %s changes only %j', async (rowName, expectedChanges) => {
-  const { loadStored } = await renderHistory();
+  const { loadCollections } = await renderHistory();
   await pressButton(rowName);
 
   await pressButton(/^Delete/);
   await confirmDeletion();
 
-  expect(await loadStored()).toMatchObject({ ...COLLECTIONS, ...expectedChanges });
+  expect(await loadCollections()).toMatchObject({ ...COLLECTIONS, ...expectedChanges });
 });
 
 it('deletes nothing when the confirmation is cancelled', async () => {
-  const { loadStored } = await renderHistory();
+  const { loadCollections } = await renderHistory();
   await pressButton(/^Reflection/);
 
   await pressButton('Delete reflection');
   await pressButton('Cancel');
 
-  expect(await loadStored()).toMatchObject(COLLECTIONS);
+  expect(await loadCollections()).toMatchObject(COLLECTIONS);
 });
 
 it('offers no Delete for the baseline', async () => {

@@ -33,28 +33,28 @@ describe('search', () => {
 
 describe('Add to today', () => {
   it('appends the activity to an existing plan', async () => {
-    const { loadStored } = await renderApp({
+    const { loadCollections } = await renderApp({
       initialUrl: '/activities/joy-doodle',
       collections: buildPlannedDay(),
     });
 
     await pressButton('Add to today');
 
-    expect((await loadStored()).plans[0].items).toMatchObject([
+    expect((await loadCollections()).plans[0].items).toMatchObject([
       { activityId: 'mind-watch-sky' },
       { activityId: 'joy-doodle', isUserAdded: true },
     ]);
   });
 
   it('adds no duplicate of an open item', async () => {
-    const { loadStored } = await renderApp({
+    const { loadCollections } = await renderApp({
       initialUrl: '/activities/mind-watch-sky',
       collections: buildPlannedDay(),
     });
 
     await pressButton('Add to today');
 
-    expect((await loadStored()).plans[0].items).toHaveLength(1);
+    expect((await loadCollections()).plans[0].items).toHaveLength(1);
   });
 
   it('goes through the check-in when there is no plan', async () => {
@@ -79,13 +79,13 @@ describe('starter activity', () => {
     [['Hide from suggestions'], ['joy-doodle']],
     [['Hide from suggestions', 'Show in suggestions'], []],
   ])('after %j has the hidden ids %j', async (buttonNames, expectedIds) => {
-    const { loadStored } = await renderApp({ initialUrl: '/activities/joy-doodle' });
+    const { loadCollections } = await renderApp({ initialUrl: '/activities/joy-doodle' });
 
     for (const buttonName of buttonNames) {
       await pressButton(buttonName);
     }
 
-    expect((await loadStored()).settings.hiddenActivityIds).toEqual(expectedIds);
+    expect((await loadCollections()).settings.hiddenActivityIds).toEqual(expectedIds);
   });
 });
 
@@ -98,7 +98,7 @@ describe('editor', () => {
   }
 
   it('stores every field', async () => {
-    const { loadStored } = await renderEditor();
+    const { loadCollections } = await renderEditor();
 
     await enterText('Title', ' Read aloud ');
     await selectRadio('Mind');
@@ -108,7 +108,7 @@ describe('editor', () => {
     await enterText('Step 2', 'Second');
     await pressButton('Save activity');
 
-    expect((await loadStored()).activities).toMatchObject([
+    expect((await loadCollections()).activities).toMatchObject([
       {
         id: 'custom',
         title: 'Read aloud',
@@ -125,12 +125,12 @@ describe('editor', () => {
     ['Remove step 2', ['One', 'Three']],
     ['Add a step', ['One', 'Two', 'Three']],
   ])('stores only the non-blank steps after "%s"', async (buttonName, expectedSteps) => {
-    const { loadStored } = await renderEditor();
+    const { loadCollections } = await renderEditor();
 
     await pressButton(buttonName);
     await pressButton('Save activity');
 
-    expect((await loadStored()).activities[0].steps).toEqual(expectedSteps);
+    expect((await loadCollections()).activities[0].steps).toEqual(expectedSteps);
   });
 
   it('offers no eleventh step', async () => {
@@ -176,9 +176,9 @@ describe('deleting a custom activity', () => {
   }
 
   it("removes only its unstarted items from today's plan", async () => {
-    const { loadStored } = await deleteCustomActivity();
+    const { loadCollections } = await deleteCustomActivity();
 
-    expect((await loadStored()).plans[0].items).toMatchObject([{ state: 'done' }]);
+    expect((await loadCollections()).plans[0].items).toMatchObject([{ state: 'done' }]);
   });
 
   it('labels its sessions "(deleted activity)"', async () => {

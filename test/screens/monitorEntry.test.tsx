@@ -22,14 +22,16 @@ async function renderEntryForm(monitorEntries = [], options = {}) {
 }
 
 it('saves a full entry in 14 taps from Today', async () => {
-  const { loadStored } = await renderEntryForm();
+  const { loadCollections } = await renderEntryForm();
 
   for (const itemLabel of Object.values(ITEM_LABELS)) {
     await selectRadio(new RegExp(`^${itemLabel}, 2`));
   }
   await pressButton('Save entry');
 
-  expect(Object.values((await loadStored()).monitorEntries[0].ratings)).toEqual(Array(12).fill(2));
+  expect(Object.values((await loadCollections()).monitorEntries[0].ratings)).toEqual(
+    Array(12).fill(2),
+  );
 });
 
 it('starts with no rating selected, whatever was logged before', async () => {
@@ -58,7 +60,7 @@ it.each([1, 3.571])(
   },
 );
 
-it('refuses an entry with neither a rating nor a note', async () => {
+it('rejects an entry with neither a rating nor a note', async () => {
   await renderEntryForm();
 
   await pressButton('Save entry');
@@ -67,17 +69,17 @@ it('refuses an entry with neither a rating nor a note', async () => {
 });
 
 it('stores null for every item of a note-only entry', async () => {
-  const { loadStored } = await renderEntryForm();
+  const { loadCollections } = await renderEntryForm();
 
   await enterText('Notes', 'Too tired to rate');
   await pressButton('Save entry');
 
-  expect(Object.values((await loadStored()).monitorEntries[0].ratings)).toEqual(
+  expect(Object.values((await loadCollections()).monitorEntries[0].ratings)).toEqual(
     Array(12).fill(null),
   );
 });
 
-it('refuses a note of 1,001 characters', async () => {
+it('rejects a note of 1,001 characters', async () => {
   await renderEntryForm();
 
   await enterText('Notes', 'a'.repeat(1001));
@@ -88,29 +90,29 @@ it('refuses a note of 1,001 characters', async () => {
 
 describe('date', () => {
   it("edits the selected day's entry without the answers from another day", async () => {
-    const { loadStored } = await renderEntryForm([MONDAY_ENTRY]);
+    const { loadCollections } = await renderEntryForm([MONDAY_ENTRY]);
     await selectRadio(/^Nausea, 4/);
 
     await selectRadio(/^Monday 8 March/);
     await selectRadio(/^Pain, 2/);
     await pressButton('Save entry');
 
-    expect((await loadStored()).monitorEntries).toMatchObject([
+    expect((await loadCollections()).monitorEntries).toMatchObject([
       { id: MONDAY_ENTRY.id, date: '2027-03-08', ratings: { fatigue: 3, nausea: null, pain: 2 } },
     ]);
   });
 
   it('saves to a day chosen in the picker', async () => {
-    const { loadStored } = await renderEntryForm();
+    const { loadCollections } = await renderEntryForm();
 
     await pickDate('Choose a day', '2027-01-20');
     await selectRadio(/^Pain, 2/);
     await pressButton('Save entry');
 
-    expect((await loadStored()).monitorEntries).toMatchObject([{ date: '2027-01-20' }]);
+    expect((await loadCollections()).monitorEntries).toMatchObject([{ date: '2027-01-20' }]);
   });
 
-  it('refuses a future day from the picker', async () => {
+  it('rejects a future day from the picker', async () => {
     await renderEntryForm();
 
     await pickDate('Choose a day', '2027-03-10');
@@ -133,12 +135,12 @@ describe('date', () => {
 
 describe('quick entry', () => {
   it('copies the last ratings, without the note, in three taps from Today', async () => {
-    const { loadStored } = await renderEntryForm([MONDAY_ENTRY]);
+    const { loadCollections } = await renderEntryForm([MONDAY_ENTRY]);
 
     await pressButton('Same as last entry (8 Mar)');
     await pressButton('Save entry');
 
-    expect((await loadStored()).monitorEntries[1]).toMatchObject({
+    expect((await loadCollections()).monitorEntries[1]).toMatchObject({
       date: '2027-03-09',
       ratings: MONDAY_ENTRY.ratings,
       notes: '',
@@ -146,13 +148,13 @@ describe('quick entry', () => {
   });
 
   it('marks only the unrated items as none', async () => {
-    const { loadStored } = await renderEntryForm();
+    const { loadCollections } = await renderEntryForm();
     await selectRadio(/^Fatigue, 3/);
 
     await pressButton('Mark the rest as none');
     await pressButton('Save entry');
 
-    expect(Object.values((await loadStored()).monitorEntries[0].ratings)).toEqual([
+    expect(Object.values((await loadCollections()).monitorEntries[0].ratings)).toEqual([
       3,
       ...Array(11).fill(0),
     ]);
@@ -160,12 +162,12 @@ describe('quick entry', () => {
 
   describe.each(['Same as last entry (8 Mar)', 'Mark the rest as none'])('%s', (buttonName) => {
     it('saves no entry by itself', async () => {
-      const { loadStored } = await renderEntryForm([MONDAY_ENTRY]);
+      const { loadCollections } = await renderEntryForm([MONDAY_ENTRY]);
 
       await pressButton(buttonName);
       await advanceTime(5000);
 
-      expect((await loadStored()).monitorEntries).toEqual([MONDAY_ENTRY]);
+      expect((await loadCollections()).monitorEntries).toEqual([MONDAY_ENTRY]);
     });
 
     it('can be undone', async () => {

@@ -28,12 +28,12 @@ it.each([
 
 it.each(['Swap', 'Skip', 'Mark rest'])('restores the plan when %s is undone', async (action) => {
   const collections = buildPlannedDay();
-  const { loadStored } = await renderPlan(collections);
+  const { loadCollections } = await renderPlan(collections);
 
   await pressButton(`${action} Watch the sky`);
   await pressButton('Undo');
 
-  expect((await loadStored()).plans).toEqual(collections.plans);
+  expect((await loadCollections()).plans).toEqual(collections.plans);
 });
 
 it('still offers Undo after ten minutes', async () => {
@@ -73,12 +73,12 @@ it('says when a swap has no candidate', async () => {
 
 it('keeps the item states when a rest day is reversed', async () => {
   const collections = buildPlannedDay({ items: [buildPlanItem({ state: 'skipped' })] });
-  const { loadStored } = await renderPlan(collections);
+  const { loadCollections } = await renderPlan(collections);
 
   await pressButton('Rest today');
   await pressButton('Show my plan again');
 
-  expect((await loadStored()).plans).toEqual(collections.plans);
+  expect((await loadCollections()).plans).toEqual(collections.plans);
 });
 
 it('explains a plan that a small pool made shorter', async () => {
@@ -91,13 +91,12 @@ it('explains a plan that a small pool made shorter', async () => {
   ).toBeOnTheScreen();
 });
 
-it('offers rest and the library when the pool is empty', async () => {
+it.each(['Rest today', 'Browse activities'])('offers %s when the pool is empty', async (name) => {
   await renderApp({ collections: { settings: buildSettingsShowingOnly([]) } });
 
   await checkInWithEnergy(2);
 
-  expect(screen.getByRole('button', { name: 'Rest today' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Browse activities' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 
 it.each([
@@ -113,4 +112,13 @@ it.each([
   await renderApp({ collections });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('dismisses a message without an action after eight seconds', async () => {
+  await renderPlan({ ...buildPlannedDay(), settings: buildSettingsShowingOnly([]) });
+  await pressButton('Swap Watch the sky');
+
+  await advanceTime(8000);
+
+  expect(screen.queryByText('No other suggestions right now')).toBeNull();
 });

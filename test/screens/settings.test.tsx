@@ -88,11 +88,11 @@ describe('Delete all data', () => {
   });
 
   it('keeps an analytics opt-out', async () => {
-    const { loadStored } = await renderSettings({ analyticsEnabled: false });
+    const { loadCollections } = await renderSettings({ analyticsEnabled: false });
 
     await deleteAllData();
 
-    expect((await loadStored()).settings).toMatchObject({
+    expect((await loadCollections()).settings).toMatchObject({
       safetyAcknowledgedAt: null,
       analyticsEnabled: false,
     });

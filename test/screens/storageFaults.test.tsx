@@ -92,7 +92,7 @@ describe('a malformed collection', () => {
 describe('a collection whose read fails', () => {
   const faults = { unreadableKeys: ['andante/reflections'] };
 
-  it('refuses a save and names the cause', async () => {
+  it('rejects a save and names the cause', async () => {
     await renderWithFaults(faults, '/reflection');
 
     await selectRadio('Calm');
@@ -113,11 +113,11 @@ describe('a collection whose read fails', () => {
   });
 
   it('is emptied when the user confirms starting it again', async () => {
-    const { loadStored } = await renderWithFaults(faults);
+    const { loadCollections } = await renderWithFaults(faults);
 
     await pressButton('Start again');
     await pressButton('Remove');
 
-    expect((await loadStored()).reflections).toEqual([]);
+    expect((await loadCollections()).reflections).toEqual([]);
   });
 });

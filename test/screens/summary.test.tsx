@@ -62,14 +62,24 @@ it('leaves reflections out of the PDF', async () => {
   expect((await shareDocument(services)).html).not.toContain('Only for me');
 });
 
-it('is busy and blocks printing while the PDF is being shared', async () => {
-  const { services } = await renderSummary();
-  services.printer.sharePdf.mockReturnValue(new Promise(() => {}));
+describe('while the PDF is being shared', () => {
+  async function startSharing() {
+    const { services } = await renderSummary();
+    services.printer.sharePdf.mockReturnValue(new Promise(() => {}));
+    await pressButton('Share PDF');
+  }
 
-  await pressButton('Share PDF');
+  it('marks Share PDF as busy', async () => {
+    await startSharing();
 
-  expect(screen.getByRole('button', { name: 'Share PDF' })).toBeBusy();
-  expect(screen.getByRole('button', { name: 'Print' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Share PDF' })).toBeBusy();
+  });
+
+  it('disables Print', async () => {
+    await startSharing();
+
+    expect(screen.getByRole('button', { name: 'Print' })).toBeDisabled();
+  });
 });
 
 it('says when printing is cancelled', async () => {

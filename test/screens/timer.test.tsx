@@ -60,11 +60,11 @@ describe('after process death', () => {
   });
 
   it('saves one session', async () => {
-    const { loadStored } = await reopenTimerAfterFourMinutes();
+    const { loadCollections } = await reopenTimerAfterFourMinutes();
 
     await pressButton('Done');
 
-    expect((await loadStored()).sessions).toMatchObject([{ outcome: 'done', minutesDone: 4 }]);
+    expect((await loadCollections()).sessions).toMatchObject([{ outcome: 'done', minutesDone: 4 }]);
   });
 });
 
@@ -76,23 +76,29 @@ it.each(['Done', 'Stop'])('returns to the plan after %s', async (buttonName) => 
   expect(screen).toHavePathname('/plan');
 });
 
-it('saves a stopped session and reopens the item on Stop', async () => {
-  const { loadStored } = await renderRunningTimer();
+it('saves a stopped session on Stop', async () => {
+  const { loadCollections } = await renderRunningTimer();
 
   await pressButton('Stop');
 
-  const { sessions, plans } = await loadStored();
-  expect(sessions).toMatchObject([{ outcome: 'stopped' }]);
-  expect(plans[0].items[0].state).toBe('suggested');
+  expect((await loadCollections()).sessions).toMatchObject([{ outcome: 'stopped' }]);
+});
+
+it('reopens the item on Stop', async () => {
+  const { loadCollections } = await renderRunningTimer();
+
+  await pressButton('Stop');
+
+  expect((await loadCollections()).plans[0].items[0].state).toBe('suggested');
 });
 
 it("finishes yesterday's item after midnight", async () => {
-  const { loadStored } = await renderRunningTimer({ now: '2027-03-09T23:59' });
+  const { loadCollections } = await renderRunningTimer({ now: '2027-03-09T23:59' });
 
   await advanceTime(2 * MINUTE_MS);
   await pressButton('Done');
 
-  expect((await loadStored()).plans).toMatchObject([
+  expect((await loadCollections()).plans).toMatchObject([
     { date: '2027-03-09', items: [{ state: 'done' }, { state: 'suggested' }] },
   ]);
 });
@@ -106,7 +112,7 @@ it('prefills Partly done with the elapsed minutes', async () => {
   expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('3');
 });
 
-it.each(['0', '5', '2.5', '', '0 1'])('refuses %j partial minutes after 3:30', async (minutes) => {
+it.each(['0', '5', '2.5', '', '0 1'])('rejects %j partial minutes after 3:30', async (minutes) => {
   await renderRunningTimer();
   await advanceTime(3.5 * MINUTE_MS);
   await pressButton('Partly done');
@@ -126,7 +132,7 @@ it('asks for the minutes when the timer has overrun', async () => {
   expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('5');
 });
 
-it('refuses a second timer', async () => {
+it('rejects a second timer', async () => {
   await renderRunningTimer();
   await pressButton('Back');
 

@@ -52,11 +52,9 @@ it('posts exactly a name and a timestamp', async () => {
 it.each([{ analyticsEnabled: false }, { hasSeenSetup: false }, { url: '' }])(
   'sends nothing with %j',
   async (options) => {
-    trackEvent('screen_today', options);
-    trackEvent('screen_plan');
+    await trackEvent('screen_today', options);
 
-    expect(await receivePayload()).toMatchObject({ name: 'screen_plan' });
-    expect(fetch).toHaveBeenCalledTimes(1);
+    expect(fetch).not.toHaveBeenCalled();
   },
 );
 

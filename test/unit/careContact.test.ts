@@ -27,6 +27,6 @@ it.each([
   '020 7946 0123 / 020 7946 0456',
   '020 7946 0123/4',
   '020?x=1',
-])('refuses the number %j', (phoneNumber) => {
+])('rejects the number %j', (phoneNumber) => {
   expect(careContactSchema.isValidSync({ name: 'Ward', phoneNumber })).toBe(false);
 });

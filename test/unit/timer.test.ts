@@ -25,8 +25,8 @@ it.each([
 it.each([
   [2_100_000, false],
   [2_100_001, true],
-])('reports overrun for a five-minute activity after %d ms as %s', (elapsedMs, expected) => {
-  expect(hasTimerOverrun(buildTimer({ estimatedMinutes: 5 }), elapsedMs)).toBe(expected);
+])('reports overrun for a five-minute activity after %d ms as %s', (elapsedMs, expectedResult) => {
+  expect(hasTimerOverrun(buildTimer({ estimatedMinutes: 5 }), elapsedMs)).toBe(expectedResult);
 });
 
 it.each([

@@ -10,7 +10,7 @@ const MAX_FILE_SIZE_BYTES = 50_000_000;
 
 function parseJson(bytes: Uint8Array): unknown {
   try {
-    // The decoder drops a byte order mark; `fatal` refuses other encodings instead of altering
+    // The decoder drops a byte order mark; `fatal` rejects other encodings instead of altering
     // text.
     return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch {

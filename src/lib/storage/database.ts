@@ -13,7 +13,7 @@ import { readCollections, type MalformedCollection } from './readCollections';
 import { INITIAL_SETTINGS } from '../settings/schema';
 
 export type DatabaseState = Collections & {
-  /** Collections that appear empty and refuse updates because their stored value is not loaded. */
+  /** Collections that appear empty and reject updates because their stored value is not loaded. */
   unreadableNames: CollectionName[];
 };
 

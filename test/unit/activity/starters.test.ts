@@ -43,10 +43,12 @@ describe.each(ACTIVITY_CATEGORIES)('the %s category', (category) => {
     ).length;
   }
 
-  it('has seven low, four medium and two higher activities', () => {
-    expect([countStarters('low'), countStarters('medium'), countStarters('higher')]).toEqual([
-      7, 4, 2,
-    ]);
+  it.each([
+    [7, 'low'],
+    [4, 'medium'],
+    [2, 'higher'],
+  ])('has %d %s activities', (expectedCount, energyLevel) => {
+    expect(countStarters(energyLevel)).toBe(expectedCount);
   });
 
   it('has at least three low activities of five minutes or less', () => {

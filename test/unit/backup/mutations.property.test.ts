@@ -53,7 +53,7 @@ const mutatedTextArbitrary = fc
       .map(([path, replacement]) => replaceValue(backup, path, replacement)),
   );
 
-it('imports a mutated backup whole, or refuses it and changes nothing', () =>
+it('imports a mutated backup whole, or rejects it and changes nothing', () =>
   fc.assert(
     fc.asyncProperty(mutatedTextArbitrary, async (text) => {
       const storage = await createSeededStorage({ reflections: [buildReflection()] });

@@ -21,17 +21,19 @@ import {
 } from '../../builders';
 import { createSeededStorage, loadStoredCollections, loadStores } from '../../storedCollections';
 
-const text = fc.string({ unit: 'binary', maxLength: 50 });
-const title = text.map((suffix) => `A${suffix}`);
-const date = fc.integer({ min: -800, max: 30 }).map((offset) => addCalendarDays(TODAY, offset));
-const score = fc.integer({ min: 1, max: 5 });
+const textArbitrary = fc.string({ unit: 'binary', maxLength: 50 });
+const titleArbitrary = textArbitrary.map((suffix) => `A${suffix}`);
+const dateArbitrary = fc
+  .integer({ min: -800, max: 30 })
+  .map((offset) => addCalendarDays(TODAY, offset));
+const scoreArbitrary = fc.integer({ min: 1, max: 5 });
 
 function createListArbitrary(buildRecord, fields) {
   return fc.array(fc.record(fields).map(buildRecord), { maxLength: 4 });
 }
 
 function createDailyArbitrary(buildRecord, fields) {
-  return fc.uniqueArray(fc.record({ date, ...fields }).map(buildRecord), {
+  return fc.uniqueArray(fc.record({ date: dateArbitrary, ...fields }).map(buildRecord), {
     maxLength: 4,
     selector: (record) => record.date,
   });
@@ -49,14 +51,14 @@ const collectionsArbitrary = fc.record({
     })
     .map(buildSettings),
   activities: createListArbitrary(buildActivity, {
-    title,
+    title: titleArbitrary,
     minutes: fc.integer({ min: 1, max: 120 }),
-    steps: fc.array(text, { maxLength: 10 }),
+    steps: fc.array(textArbitrary, { maxLength: 10 }),
   }),
   checkIns: createDailyArbitrary(buildCheckIn, {
-    energy: score,
-    sleep: fc.option(score),
-    clarity: fc.option(score),
+    energy: scoreArbitrary,
+    sleep: fc.option(scoreArbitrary),
+    clarity: fc.option(scoreArbitrary),
   }),
   plans: createDailyArbitrary(buildPlan, {
     isRestDay: fc.boolean(),
@@ -66,32 +68,34 @@ const collectionsArbitrary = fc.record({
     }),
   }),
   sessions: createListArbitrary(buildSession, {
-    date,
+    date: dateArbitrary,
     minutesDone: fc.nat(2000),
     outcome: fc.constantFrom('done', 'partial', 'stopped'),
   }),
-  reflections: createListArbitrary(buildReflection, { date, text }),
+  reflections: createListArbitrary(buildReflection, { date: dateArbitrary, text: textArbitrary }),
   baseline: fc.option(
     fc
       .record({
-        date,
-        updatedDate: fc.option(date),
-        notes: text,
+        date: dateArbitrary,
+        updatedDate: fc.option(dateArbitrary),
+        notes: textArbitrary,
         ratings: fc.record(mapItemKeys(() => fc.nat(4))),
       })
       .map(buildBaseline),
   ),
   monitorEntries: createDailyArbitrary(buildMonitorEntry, {
-    notes: text,
+    notes: textArbitrary,
     ratings: fc.record(mapItemKeys(() => fc.option(fc.nat(4)))),
   }),
-  treatmentDates: fc.uniqueArray(date),
+  treatmentDates: fc.uniqueArray(dateArbitrary),
   questions: fc
-    .array(title)
+    .array(titleArbitrary)
     .map((texts) =>
       texts.map((questionText, index) => ({ id: `question-${index}`, text: questionText })),
     ),
-  careContact: fc.option(fc.record({ name: title, phoneNumber: fc.constant('+44 20 7946 0123') })),
+  careContact: fc.option(
+    fc.record({ name: titleArbitrary, phoneNumber: fc.constant('+44 20 7946 0123') }),
+  ),
 });
 
 it('returns equal records after export and import', () =>

@@ -24,7 +24,7 @@ it('ignores a future treatment day', () => {
   expect(getPresetRanges(['2027-03-10'], TODAY).sinceLastTreatment).toBeUndefined();
 });
 
-it('refuses a range that ends in the future', () => {
+it('rejects a range that ends in the future', () => {
   expect(findRangeError({ start: '2027-03-01', end: '2027-03-10' }, TODAY)).toBe(
     'Choose today or an earlier day.',
   );

@@ -1,45 +1,27 @@
-import { getTrailingRange, listDatesInRange } from '@/lib/dates/dateRange';
 import { formatAverage } from '@/lib/monitor/descriptions';
-import { createSummaryDocument } from '@/lib/monitor/pdf/summaryDocument';
-import { buildMonitorPeriod } from '@/lib/monitor/period';
-import { buildAppointmentSummary } from '@/lib/monitor/summary';
 
-import { buildBaseline, buildMonitorEntry, TODAY } from '../../builders';
+import { createSummary } from './summaryFixtures';
+import { buildMonitorEntry } from '../../builders';
 import minimalBackup from '../../fixtures/backup-v1-minimal.json';
 
-function createSummary({
-  dayCount = 7,
-  monitorEntries = [],
-  treatmentDates = [],
-  questions = [],
-  baseline = buildBaseline(),
-}) {
-  const period = buildMonitorPeriod(getTrailingRange(TODAY, dayCount), {
-    monitorEntries,
-    treatmentDates,
-  });
-  return buildAppointmentSummary({ period, baseline, questions, today: TODAY });
-}
-
-function renderHtml(options) {
-  return createSummaryDocument(createSummary(options)).html;
-}
-
-it.each([
+describe.each([
   ['fatigue', '2.2', 5],
   ['nausea', '1.4', 5],
   ['pain', '0.8', 4],
   ['lowMood', 'Not enough records', 1],
-])(
-  'gives %s in the minimal backup as %s over %d days',
-  (itemKey, expectedAverage, expectedDayCount) => {
-    const { average, ratedDayCount } = createSummary({
-      monitorEntries: minimalBackup.monitorEntries,
-    }).items[itemKey];
+])('%s in the minimal backup', (itemKey, expectedAverage, expectedDayCount) => {
+  function getItemStatistics() {
+    return createSummary({ monitorEntries: minimalBackup.monitorEntries }).items[itemKey];
+  }
 
-    expect([formatAverage(average), ratedDayCount]).toEqual([expectedAverage, expectedDayCount]);
-  },
-);
+  it(`has the average "${expectedAverage}"`, () => {
+    expect(formatAverage(getItemStatistics().average)).toBe(expectedAverage);
+  });
+
+  it(`has a rated day count of ${expectedDayCount}`, () => {
+    expect(getItemStatistics().ratedDayCount).toBe(expectedDayCount);
+  });
+});
 
 it('rounds an average of 1.15 up', () => {
   expect(formatAverage(23 / 20)).toBe('1.2');
@@ -75,41 +57,5 @@ it('states each year once in a list of dates that spans two years', () => {
   expect(summary.facts).toContainEqual({
     label: 'Treatment days',
     text: '1 Dec, 22 Dec 2026, 12 Jan 2027',
-  });
-});
-
-describe('document', () => {
-  const markup = '<b>&</b>';
-
-  it.each([
-    ['an entry note', { monitorEntries: [buildMonitorEntry({ notes: markup })] }],
-    ['a baseline note', { baseline: buildBaseline({ notes: markup }) }],
-    ['a question', { questions: [{ id: 'question', text: markup }] }],
-  ])('escapes %s', (_source, options) => {
-    expect(renderHtml(options)).toContain('&lt;b&gt;&amp;&lt;/b&gt;');
-  });
-
-  it('prints a missing day as a dash and a zero as 0', () => {
-    const html = renderHtml({
-      dayCount: 3,
-      monitorEntries: [buildMonitorEntry({ date: '2027-03-08', ratings: { fatigue: 0 } })],
-    });
-
-    const [fatigueRow] = html.match(/Fatigue.*?<\/tr>/s);
-    expect(fatigueRow.match(/.(?=<\/span>)/g)).toEqual(['–', '0', '–']);
-  });
-
-  it('prints a cell for each day of a wrapped range', () => {
-    const monitorEntries = listDatesInRange(getTrailingRange(TODAY, 180)).map((date) =>
-      buildMonitorEntry({ date, ratings: { pain: 3 } }),
-    );
-
-    expect(renderHtml({ dayCount: 180, monitorEntries }).match(/>3<\/span>/g)).toHaveLength(180);
-  });
-
-  it('says that ratings are not clinical grades', () => {
-    expect(renderHtml({})).toContain(
-      'Self-rated 0–4; higher means stronger symptoms or more difficulty. These are not clinical grades.',
-    );
   });
 });

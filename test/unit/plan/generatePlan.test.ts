@@ -31,12 +31,12 @@ describe('21 consecutive days at energy 2', () => {
   it('repeats nothing from the day before', () => {
     const days = generateConsecutiveDays(21);
 
-    const repeats = days
+    const repeatedActivities = days
       .slice(1)
       .flatMap((activities, index) =>
         activities.filter((activity) => days[index].includes(activity)),
       );
-    expect(repeats).toEqual([]);
+    expect(repeatedActivities).toEqual([]);
   });
 
   it('uses at least 24 different activities', () => {
@@ -74,9 +74,9 @@ it('omits a category whose only activity was suggested yesterday', () => {
     buildPlan({ date: '2027-03-08', items: [buildPlanItem({ activityId: 'recovery' })] }),
   ];
 
-  const planned = generateActivities(buildPlanContext({ activities, earlierPlans }));
+  const plannedActivities = generateActivities(buildPlanContext({ activities, earlierPlans }));
 
-  expect(planned.map(({ id }) => id).sort()).toEqual(['joy', 'mind', 'movement']);
+  expect(plannedActivities.map(({ id }) => id).sort()).toEqual(['joy', 'mind', 'movement']);
 });
 
 it('gives the fifth item to a preferred category', () => {

@@ -96,10 +96,10 @@ describe.each([
   it.each(COLLECTION_NAMES)('in %s, keeps the other collections', async (name) => {
     const { storage, collections } = await createCorruptStorage(name);
 
-    const ignored = { [name]: null, recoveryCopies: null };
-    expect({ ...(await loadStoredCollections(storage)), ...ignored }).toEqual({
+    const maskedCollections = { [name]: null, recoveryCopies: null };
+    expect({ ...(await loadStoredCollections(storage)), ...maskedCollections }).toEqual({
       ...collections,
-      ...ignored,
+      ...maskedCollections,
     });
   });
 
@@ -128,7 +128,7 @@ it.each([{ date: 'yesterday' }, { feeling: 'elated' }, { text: null }, { created
   },
 );
 
-it('refuses to update a malformed collection whose recovery copy was not stored', async () => {
+it('rejects to update a malformed collection whose recovery copy was not stored', async () => {
   const storage = createFakeStorage({ 'andante/reflections': '{"id' });
   storage.faults.remainingWriteCount = 0;
   const database = await openDatabase(storage);

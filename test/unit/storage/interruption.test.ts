@@ -51,7 +51,7 @@ const CHANGES = [
 ];
 
 /**
- * Runs the change with repeatable ids on a copy of `initialStorage` that dies after `writeCount`
+ * Runs the change with repeatable ids on a copy of `initialStorage` that fails after `writeCount`
  * writes.
  */
 async function runInterrupted(initialStorage, applyChange, writeCount) {
@@ -76,6 +76,7 @@ it.each(CHANGES)(
     const storage = await createSeededStorage({ ...COLLECTIONS, timer });
     const oldCollections = await loadStoredCollections(storage);
     const completeRun = await runInterrupted(storage, applyChange, 1000);
+    // A change that did nothing would satisfy the loop below.
     expect(completeRun.collections).not.toEqual(oldCollections);
 
     for (let writeCount = 0; writeCount < completeRun.usedWriteCount; writeCount += 1) {

@@ -1,7 +1,6 @@
 import { hex as getContrastRatio } from 'wcag-contrast';
 
 import { DARK_COLORS, LIGHT_COLORS } from '@/constants/colors';
-import { getTextMetrics } from '@/lib/textMetrics';
 
 const TONES = ['primary', 'error', 'mind', 'movement', 'recovery', 'joy', 'monitor'];
 const SURFACES = ['background', 'surface', 'surfaceVariant'];
@@ -40,12 +39,4 @@ describe.each([
   it('gives control outlines a contrast of at least 3', () => {
     expect(listPairsBelow(3, listPairs(['controlOutline'], SURFACES))).toEqual([]);
   });
-});
-
-it.each([
-  [1, 17],
-  [2, 31],
-  [3.571, 53],
-])('renders body text at font scale %d as %d points', (fontScale, expectedSize) => {
-  expect(getTextMetrics(17, fontScale).fontSize * fontScale).toBeCloseTo(expectedSize, 1);
 });

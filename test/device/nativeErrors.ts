@@ -1,0 +1,3 @@
+export function createNativeError(code) {
+  return Object.assign(new Error(code), { code });
+}
