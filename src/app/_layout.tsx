@@ -1,8 +1,8 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { NavigationTapGuard } from '@/components/navigation/NavigationTapGuard';
 import { useDisplay } from '@/components/theme/DisplayProvider';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { useAppSettingsStore } from '@/store/hooks';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/shell/ErrorScreen';
@@ -46,6 +46,12 @@ export default function RootStackLayout(): ReactNode {
     >
       <Stack
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        layout={({ state, children }) => (
+          <>
+            {children}
+            <DoubleTapGuard contentKey={state.routes[state.index]?.key} />
+          </>
+        )}
       >
         <Stack.Protected guard={!isSafetyAcknowledged}>
           <Stack.Screen name="welcome" />
@@ -59,7 +65,6 @@ export default function RootStackLayout(): ReactNode {
           ))}
         </Stack.Protected>
       </Stack>
-      <NavigationTapGuard />
     </ThemeProvider>
   );
 }

@@ -37,6 +37,16 @@ describe('baseline', () => {
     expect(screen.getAllByText('Needs a rating')).toHaveLength(11);
   });
 
+  it('clears the mark of each item that is then rated', async () => {
+    await renderApp({ initialUrl: '/monitor' });
+    await pressButton('Save baseline');
+
+    await selectRadio(/^Fatigue, 0/);
+    await selectRadio(/^Nausea, 0/);
+
+    expect(screen.getAllByText('Needs a rating')).toHaveLength(10);
+  });
+
   it('shows both dates in Compare after an edit', async () => {
     await renderMonitor();
     await pressButton(/^Your baseline/);

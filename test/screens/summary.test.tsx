@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { renderWithMinimalBackup } from '../backupFiles';
 import { buildBaseline, buildReflection } from '../builders';
 import { renderApp } from '../renderApp';
-import { pressButton, selectRadio } from '../userActions';
+import { advanceTime, pressButton, selectRadio } from '../userActions';
 
 function renderSummary(collections) {
   return renderApp({
@@ -67,6 +67,7 @@ describe('while the PDF is being shared', () => {
     const { services } = await renderSummary();
     services.printer.sharePdf.mockReturnValue(new Promise(() => {}));
     await pressButton('Share PDF');
+    await advanceTime(250);
   }
 
   it('marks Share PDF as busy', async () => {

@@ -1,11 +1,13 @@
 import { useRef, useState } from 'react';
 
-type PendingAction = { isPending: boolean; runAction: (action: () => unknown) => Promise<void> };
+type PendingAction = { isBusy: boolean; runAction: (action: () => unknown) => Promise<void> };
+
+/** A faster action never becomes busy, because its indicator would only flicker. */
+const BUSY_DELAY_MS = 250;
 
 /** Ignores calls while an earlier action's promise is pending, so a double tap acts once. */
 export function usePendingAction(): PendingAction {
-  const [isPending, setIsPending] = useState(false);
-  // State alone would let a second tap through before the next render.
+  const [isBusy, setIsBusy] = useState(false);
   const isPendingRef = useRef(false);
 
   async function runAction(action: () => unknown): Promise<void> {
@@ -17,14 +19,13 @@ export function usePendingAction(): PendingAction {
       return;
     }
     isPendingRef.current = true;
-    setIsPending(true);
-    try {
-      await result;
-    } finally {
+    const timeoutId = setTimeout(() => setIsBusy(true), BUSY_DELAY_MS);
+    await result.finally(() => {
+      clearTimeout(timeoutId);
       isPendingRef.current = false;
-      setIsPending(false);
-    }
+      setIsBusy(false);
+    });
   }
 
-  return { isPending, runAction };
+  return { isBusy, runAction };
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import { usePendingAction } from '@/components/hooks/usePendingAction';
 import { useDisplay } from '@/components/theme/DisplayProvider';
@@ -14,7 +13,7 @@ import { Touchable } from './Touchable';
 
 type Props = {
   label: string;
-  /** While a returned promise is pending, the button is busy and ignores presses. */
+  /** While a returned promise is pending, the button ignores presses. */
   onPress: () => unknown;
   /** Replaces `label` for screen readers when `label` needs its context. */
   accessibilityLabel?: string;
@@ -39,9 +38,6 @@ const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
   destructiveText: { content: 'error' },
 };
 
-/** Faster actions show no busy indicator, which would only flicker. */
-const BUSY_INDICATOR_DELAY_MS = 250;
-
 export function ActionButton({
   label,
   onPress,
@@ -53,12 +49,11 @@ export function ActionButton({
   style,
 }: Props): ReactNode {
   const { colors, isLargeText } = useDisplay();
-  const { isPending, runAction } = usePendingAction();
-  const [hasDelayElapsed] = useDebounce(isPending, BUSY_INDICATOR_DELAY_MS);
+  const { isBusy, runAction } = usePendingAction();
   const { content, background, border } = VARIANT_COLORS[variant];
 
   function renderIcon(): ReactNode {
-    if (isPending && hasDelayElapsed) {
+    if (isBusy) {
       return <BusyIndicator color={content} />;
     }
     return (
@@ -71,7 +66,7 @@ export function ActionButton({
       label={accessibilityLabel}
       onPress={() => runAction(onPress)}
       isDisabled={isDisabled}
-      isBusy={isPending}
+      isBusy={isBusy}
       style={[
         styles.button,
         (isCompact || !background) && styles.compact,

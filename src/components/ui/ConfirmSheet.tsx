@@ -27,7 +27,7 @@ export function ConfirmSheet({
   onCancel,
   children,
 }: Props): ReactNode {
-  const { isPending, runAction } = usePendingAction();
+  const { isBusy, runAction } = usePendingAction();
 
   return (
     <BottomSheet title={title} description={description} onClose={() => runAction(onCancel)}>
@@ -39,7 +39,12 @@ export function ConfirmSheet({
           isDisabled={isConfirmDisabled}
           onPress={() => runAction(onConfirm)}
         />
-        <ActionButton label="Cancel" variant="outlined" isDisabled={isPending} onPress={onCancel} />
+        <ActionButton
+          label="Cancel"
+          variant="outlined"
+          isDisabled={isBusy}
+          onPress={() => runAction(onCancel)}
+        />
       </View>
     </BottomSheet>
   );

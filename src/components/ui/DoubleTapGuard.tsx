@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-type Props = { contentKey: string; isActiveOnMount?: boolean };
+type Props = { contentKey: string | undefined; isActiveOnMount?: boolean };
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 

@@ -28,18 +28,15 @@ const OPTION_LABELS: Record<RangeOption, string> = {
 
 const DISPLAY_ORDER = Object.keys(OPTION_LABELS) as RangeOption[];
 
-export function RangeSelector({
-  label,
-  selection,
-  options = selection.availablePresets,
-}: Props): ReactNode {
+export function RangeSelector({ label, selection, options }: Props): ReactNode {
   const { option, range, errorMessage, selectOption, setCustomRange } = selection;
+  const availableOptions = [...(options ?? selection.availablePresets), 'custom'];
 
   return (
     <View style={{ gap: SPACING.sm }}>
       <ChipGroup
         label={label}
-        options={DISPLAY_ORDER.filter((name) => name === 'custom' || options.includes(name))}
+        options={DISPLAY_ORDER.filter((name) => availableOptions.includes(name))}
         optionLabels={OPTION_LABELS}
         selection={option}
         onPress={selectOption}
