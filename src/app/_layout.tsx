@@ -46,6 +46,7 @@ export default function RootStackLayout(): ReactNode {
     >
       <Stack
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        // Covers each screen that opens or closes. A switch between tabs keeps the same key.
         layout={({ state, children }) => (
           <>
             {children}

@@ -10,7 +10,7 @@ import { useDeletion } from '@/components/history/useDeletion';
 import { useRecordsByType } from '@/components/history/useRecordsByType';
 import { ListScreenLayout } from '@/components/layout/ListScreenLayout';
 import { TabHeader } from '@/components/layout/TabHeader';
-import { useValueWhileTabVisible } from '@/components/navigation/tabVisibility';
+import { useDeferredWhileTabHidden } from '@/components/navigation/tabVisibility';
 import { StorageNotice } from '@/components/storage/StorageNotice';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { DeleteSheet } from '@/components/ui/DeleteSheet';
@@ -24,7 +24,7 @@ const EMPTY_FILTER: HistoryFilter = { types: [], date: null };
 
 export default function HistoryRoute(): ReactNode {
   const analytics = useAnalytics();
-  const recordsByType = useValueWhileTabVisible(useRecordsByType());
+  const recordsByType = useDeferredWhileTabHidden(useRecordsByType());
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [itemToDelete, setItemToDelete] = useState<HistoryItem | null>(null);
   const deletion = useDeletion(itemToDelete);

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from 'react-native-screens';
 
 import { TabVisibilityContext } from './tabVisibility';
@@ -19,12 +19,17 @@ export function TabScene({ isVisible, shouldPreload, children }: Props): ReactNo
   return (
     <Screen
       activityState={isVisible ? ACTIVITY_STATES.attached : ACTIVITY_STATES.detached}
-      aria-hidden={!isVisible}
       style={StyleSheet.absoluteFill}
     >
-      <TabVisibilityContext value={isVisible}>
-        {(hasBeenVisible || shouldPreload) && children}
-      </TabVisibilityContext>
+      <View aria-hidden={!isVisible} collapsable={false} style={styles.content}>
+        <TabVisibilityContext value={isVisible}>
+          {(hasBeenVisible || shouldPreload) && children}
+        </TabVisibilityContext>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

@@ -1,4 +1,7 @@
-import { createContext, useContext, useState } from 'react';
+import { createContext, useContext, useDeferredValue } from 'react';
+import { useDebounce } from 'use-debounce';
+
+const HIDDEN_UPDATE_DELAY_MS = 300;
 
 /** Whether the enclosing tab is the visible one. Null outside the tabs. */
 export const TabVisibilityContext = createContext<boolean | null>(null);
@@ -7,12 +10,10 @@ export function useIsInsideTab(): boolean {
   return useContext(TabVisibilityContext) !== null;
 }
 
-/** Follows `value` only while the tab is visible, so a hidden tab does no work on each save. */
-export function useValueWhileTabVisible<Value extends object>(value: Value): Value {
+/** While the tab is hidden, follows `value` after a delay, in a render that a tap can interrupt. */
+export function useDeferredWhileTabHidden<Value>(value: Value): Value {
   const isVisible = useContext(TabVisibilityContext);
-  const [visibleValue, setVisibleValue] = useState(value);
-  if (isVisible && value !== visibleValue) {
-    setVisibleValue(value);
-  }
-  return visibleValue;
+  const [debouncedValue] = useDebounce(value, HIDDEN_UPDATE_DELAY_MS);
+  const deferredValue = useDeferredValue(debouncedValue);
+  return isVisible ? value : deferredValue;
 }
