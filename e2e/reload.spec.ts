@@ -39,3 +39,15 @@ test('the selected fixture is loaded once, so a reload keeps later changes', asy
 
   await expect(page.getByRole('button', { name: 'Edit today' })).toBeVisible();
 });
+
+test('a draft survives a reload within its debounce interval', async ({ page }) => {
+  await page.goto('/reflection?fixture=empty');
+  await page.getByRole('textbox').waitFor();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await fillField(page, 'Anything you want to write down', 'Half a thought');
+
+  await page.reload();
+  await page.clock.resume();
+
+  await expect(page.getByRole('textbox')).toHaveValue('Half a thought');
+});

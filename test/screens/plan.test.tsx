@@ -99,6 +99,15 @@ it.each(['Rest today', 'Browse activities'])('offers %s when the pool is empty',
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 
+it('opens the Activities tab from an empty plan', async () => {
+  await renderApp({ collections: { settings: buildSettingsShowingOnly([]) } });
+  await checkInWithEnergy(2);
+
+  await pressButton('Browse activities');
+
+  expect(screen.getByRole('tab', { name: 'Activities' })).toBeSelected();
+});
+
 it.each([
   ['no plan', {}, 'No plan yet — start with a check-in.'],
   ['an open plan', buildPlannedDay(), 'Watch the sky'],

@@ -21,9 +21,7 @@ function assertUniqueValues(name: BackupCollectionName, noun: string, values: st
   }
 }
 
-/**
- * Throws a `BackupValidationError` for a repeated id, or a repeated date where one per day is allowed.
- */
+/** Throws a `BackupValidationError` for a repeated id, or a repeated date that must be unique. */
 export function checkUniqueness(collections: BackupCollections): void {
   for (const name of NAMES_WITH_IDS) {
     assertUniqueValues(

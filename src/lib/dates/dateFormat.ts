@@ -32,7 +32,7 @@ export function formatShortDate(date: CalendarDate, referenceDate: ReferenceDate
   return formatWithOptionalYear(date, referenceDate, 'd MMM');
 }
 
-/** Returns "3 Mar – 9 Mar", with years unless the range is wholly in the year of `referenceDate`. */
+/** Returns "3 Mar – 9 Mar", with years unless both ends are in the year of `referenceDate`. */
 export function formatCalendarRange(
   { start, end }: CalendarRange,
   referenceDate: ReferenceDate,
