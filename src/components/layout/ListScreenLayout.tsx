@@ -5,6 +5,7 @@ import { SPACING } from '@/constants/layout';
 
 import { useColumnStyle } from './ContentColumn';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { SnackbarSpacer } from './SnackbarSpacer';
 import { useFooterPlacement } from './useFooterPlacement';
 
 type Props<Item> = ScreenFrameProps &
@@ -44,6 +45,7 @@ export function ListScreenLayout<Item>({
         windowSize={WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[columnStyle, styles.content]}
+        ListFooterComponent={SnackbarSpacer}
         ListHeaderComponent={
           <View style={styles.listHeader}>
             {children}

@@ -1,5 +1,5 @@
 import { useFocusEffect, useIsFocused } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import type { ScreenEventName } from '@/lib/analytics/eventNames';
 import { useAnalytics, useSnackbarStore } from '@/store/hooks';
 
 import { ContentColumn } from './ContentColumn';
+import { ClosedSnackbarHeightContext } from './SnackbarSpacer';
 
 export type ScreenFrameProps = {
   /** Tracked on each focus. Null for a screen that must not reach analytics. */
@@ -31,6 +32,7 @@ export function ScreenFrame({ eventName, header, footer, children }: ScreenFrame
     isFocused && !state.isSheetOpen ? state.message : null,
   );
   const dismissPersistentMessage = useSnackbarStore((state) => state.dismissPersistentMessage);
+  const [snackbarHeight, setSnackbarHeight] = useState(0);
 
   useFocusEffect(
     useCallback(() => {
@@ -56,9 +58,14 @@ export function ScreenFrame({ eventName, header, footer, children }: ScreenFrame
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header && <ContentColumn style={styles.bar}>{header}</ContentColumn>}
-        {children}
+        <ClosedSnackbarHeightContext value={message ? 0 : snackbarHeight}>
+          {children}
+        </ClosedSnackbarHeightContext>
         {message && (
-          <ContentColumn style={styles.bar}>
+          <ContentColumn
+            style={styles.bar}
+            onLayout={(event) => setSnackbarHeight(event.nativeEvent.layout.height)}
+          >
             <Snackbar message={message} />
           </ContentColumn>
         )}

@@ -6,6 +6,7 @@ import { SPACING } from '@/constants/layout';
 
 import { ContentColumn } from './ContentColumn';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { SnackbarSpacer } from './SnackbarSpacer';
 import { useFooterPlacement } from './useFooterPlacement';
 
 type Props = ScreenFrameProps & {
@@ -23,6 +24,7 @@ export function ScreenLayout({ footer, scrollKey, children, ...frameProps }: Pro
           {children}
           {scrollingFooter}
         </ContentColumn>
+        <SnackbarSpacer />
       </FormScrollView>
     </ScreenFrame>
   );
