@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildBaseline,
@@ -105,6 +105,19 @@ it('deletes nothing when the confirmation is cancelled', async () => {
   await pressButton('Cancel');
 
   expect(await loadCollections()).toMatchObject(COLLECTIONS);
+});
+
+it('ignores Cancel while a deletion is being stored', async () => {
+  const { services } = await renderHistory();
+  await pressButton(/^Reflection/);
+  await pressButton('Delete reflection');
+  services.storage.faults.delayMs = 5000;
+  await confirmDeletion();
+
+  // `pressButton` would advance the clock past the delay that disables Cancel.
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+  expect(screen.getByText('Delete this reflection?')).toBeOnTheScreen();
 });
 
 it('offers no Delete for the baseline', async () => {
